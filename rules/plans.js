@@ -1,0 +1,35 @@
+/** What each plan allows. The server enforces this table and the screens display it. */
+export const PLANS = {
+  free: { maxBatchSize: 20, maxSavedPackages: 3, hasDiscount: false, hasShippingNotice: false },
+  plus: { maxBatchSize: 100, maxSavedPackages: 200, hasDiscount: true, hasShippingNotice: true },
+};
+
+const BASIS_POINTS_PER_WHOLE = 10_000;
+
+/** @returns {'free' | 'plus'} The plan in force at `now`. */
+export function getPlan(user, now) {
+  return user.plan === 'plus' && new Date(user.plan_expires_at) > now ? 'plus' : 'free';
+}
+
+/**
+ * The subscriber price: the commercial price less basis points of base postage, rounded down to a
+ * cent and limited to what is left of the monthly cap.
+ *
+ * @param {{list_amount_cents: number, base_cents: number}} rate
+ * @param {{basisPoints: number, remainingCapCents: number}} terms
+ */
+export function computeSubscriberPrice(rate, { basisPoints, remainingCapCents }) {
+  const uncappedCents = Math.floor((rate.base_cents * basisPoints) / BASIS_POINTS_PER_WHOLE);
+  return rate.list_amount_cents - Math.max(0, Math.min(uncappedCents, remainingCapCents));
+}
+
+/** Prices rates that are bought together. They use up the cap in list order. */
+export function computeBatchPrices(rates, { basisPoints, remainingCapCents }) {
+  let usedCents = 0;
+  return rates.map((rate) => {
+    const terms = { basisPoints, remainingCapCents: remainingCapCents - usedCents };
+    const amountCents = computeSubscriberPrice(rate, terms);
+    usedCents += rate.list_amount_cents - amountCents;
+    return amountCents;
+  });
+}
