@@ -1,0 +1,73 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { createReplyCache } from './db/replyCache.js';
+import { findUserByToken } from './features/accounts/sessions.js';
+import { routes } from './features/index.js';
+import { createExpressApp } from './http/expressApp.js';
+import { createRateLimiter } from './http/rateLimits.js';
+import { createLiveUpdates } from './live.js';
+import { createTaskTracker } from './tasks.js';
+import { startWorker } from './worker.js';
+
+// A search for 500 pasted tracking links travels in the query string.
+const MAX_HEADER_BYTES = 128 * 1024;
+
+/**
+ * @typedef {object} Context What every route, job and sweep receives.
+ * @property {import('pg').Pool} pool
+ * @property {import('./clock.js').Clock} clock
+ * @property {ReturnType<import('./settings.js').loadSettings>} settings
+ * @property {ReturnType<import('./gateways/index.js').createGateways>} gateways
+ * @property {import('pino').Logger} logger
+ * @property {ReturnType<createLiveUpdates>} live
+ * @property {ReturnType<createRateLimiter>} rateLimiter
+ * @property {ReturnType<createReplyCache>} replyCache
+ * @property {ReturnType<createTaskTracker>} tasks
+ */
+
+/** Assembles the server from what its entry point hands in. The caller owns `pool`. */
+export function createApp({ pool, gateways, clock, settings, logger, extraRoutes = [] }) {
+  const context = {
+    pool,
+    gateways,
+    clock,
+    settings,
+    logger,
+    tasks: createTaskTracker(),
+    replyCache: createReplyCache({ pool, clock }),
+    rateLimiter: createRateLimiter({ pool, limits: settings.RATE_LIMITS }),
+    live: createLiveUpdates({
+      pool,
+      logger,
+      findUserByToken: (token) => findUserByToken({ pool, clock }, token),
+    }),
+  };
+  const httpServer = createServer(
+    { maxHeaderSize: MAX_HEADER_BYTES },
+    createExpressApp(context, [...routes, ...extraRoutes]),
+  );
+  context.live.attach(httpServer);
+  let worker = null;
+
+  return {
+    context,
+
+    async listen() {
+      httpServer.listen(settings.PORT);
+      await once(httpServer, 'listening');
+    },
+
+    async startWorker() {
+      worker = await startWorker(context);
+    },
+
+    /** Stops accepting work, then waits for running requests and jobs. */
+    async stop() {
+      const serverClosed = context.live.close();
+      await worker?.stop();
+      await context.tasks.waitUntilIdle();
+      httpServer.closeIdleConnections();
+      await serverClosed;
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import pg from 'pg';
+
+const MAX_CONNECTIONS = 20;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+// Counts, sums of cents and measurements all fit a double. A date stays 'YYYY-MM-DD' so that no
+// time zone can shift it.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+types.setTypeParser(pg.types.builtins.DATE, String);
+
+export function createPool({ databaseUrl, logger }) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: MAX_CONNECTIONS,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types,
+  });
+  // An unhandled 'error' event would terminate the process when PostgreSQL restarts.
+  const logConnectionError = (error) => logger.warn({ err: error }, 'database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}

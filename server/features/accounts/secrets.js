@@ -1,0 +1,19 @@
+import { createHash, createHmac, randomBytes, randomInt } from 'node:crypto';
+import { SIGN_IN_CODE_LENGTH } from '@parcelwren/rules/accounts';
+
+export function generateToken() {
+  return randomBytes(32).toString('base64url');
+}
+
+export function hashToken(token) {
+  return createHash('sha256').update(token).digest();
+}
+
+export function generateCode() {
+  return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+}
+
+/** Keyed, because an unkeyed hash of six digits can be reversed by enumeration. */
+export function hashCode(secretKey, { email, code }) {
+  return createHmac('sha256', secretKey).update(`sign-in-code:${email}:${code}`).digest();
+}

@@ -1,0 +1,41 @@
+import { addDays } from '@parcelwren/rules/time';
+import { ApiError } from '../../http/errors.js';
+import { generateToken, hashToken } from './secrets.js';
+import { deleteSession, findSessionUser, insertSession } from './sessionQueries.js';
+import { setPushToken } from './userQueries.js';
+
+const SESSION_LIFETIME_DAYS = 90;
+
+/** Returns the new session's token. Only its hash is stored. */
+export async function createSession(database, { userId, method, now }) {
+  const token = generateToken();
+  await insertSession(database, {
+    userId,
+    method,
+    tokenHash: hashToken(token),
+    expiresAt: addDays(now, SESSION_LIFETIME_DAYS),
+  });
+  return token;
+}
+
+/** Returns the `users` row with `session_id` and `session_method`, or null. */
+export function findUserByToken({ pool, clock }, token) {
+  return findSessionUser(pool, { tokenHash: hashToken(token), now: clock.now() });
+}
+
+export async function findRequestUser(context, request) {
+  const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
+  return token ? findUserByToken(context, token) : null;
+}
+
+export async function authenticateRequest(context, request) {
+  const user = await findRequestUser(context, request);
+  if (!user) throw new ApiError(401, 'unauthorized', 'Please sign in again.');
+  return user;
+}
+
+export async function signOut({ pool, live }, user) {
+  await setPushToken(pool, { userId: user.id, pushToken: null });
+  await deleteSession(pool, user.session_id);
+  live.disconnectSessions([user.session_id]);
+}

@@ -1,0 +1,1 @@
+export const labelsFeature = { routes: [], jobs: {}, sweeps: {} };

@@ -1,0 +1,1 @@
+export const plansFeature = { routes: [], jobs: {}, sweeps: {} };

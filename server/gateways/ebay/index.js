@@ -1,0 +1,3 @@
+export function createEbayGateway() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function createPaymentsGateway() {
+  return null;
+}

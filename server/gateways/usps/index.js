@@ -1,0 +1,3 @@
+export function createUspsGateway() {
+  return null;
+}

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { NotFoundError, ValidationError } from './errors.js';
+
+export const MAX_NESTING_DEPTH = 16;
+
+export const idParamsSchema = z.object({ id: z.guid() });
+
+// PostgreSQL rejects NUL in text and unpaired surrogates in jsonb.
+function sanitizeInput(value, depth = 0) {
+  if (typeof value === 'string') return value.replaceAll('\0', '').toWellFormed();
+  if (value === null || typeof value !== 'object') return value;
+  if (depth >= MAX_NESTING_DEPTH) {
+    throw new ValidationError({ body: 'That request is nested too deeply.' });
+  }
+  if (Array.isArray(value)) return value.map((entry) => sanitizeInput(entry, depth + 1));
+  return Object.fromEntries(
+    Object.entries(value).map(([key, entry]) => [key, sanitizeInput(entry, depth + 1)]),
+  );
+}
+
+/** Parses `input` with a zod schema or throws a ValidationError with each field's first message. */
+export function parseInput(schema, input) {
+  const result = schema.safeParse(sanitizeInput(input));
+  if (result.success) return result.data;
+  const fields = {};
+  for (const issue of result.error.issues) {
+    fields[issue.path.join('.') || 'body'] ??= issue.message;
+  }
+  throw new ValidationError(fields);
+}
+
+/** A malformed path parameter identifies no record, so it is a 404. */
+export function parsePathParams(schema, params) {
+  const result = schema.safeParse(sanitizeInput(params));
+  if (!result.success) throw new NotFoundError();
+  return result.data;
+}

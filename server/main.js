@@ -1,0 +1,26 @@
+import { createApp } from './app.js';
+import { systemClock as clock } from './clock.js';
+import { migrateDatabase } from './db/migrate.js';
+import { createPool } from './db/pool.js';
+import { createGateways } from './gateways/index.js';
+import { createLogger } from './logger.js';
+import { loadSettingsOrExit } from './settings.js';
+
+const settings = loadSettingsOrExit();
+const logger = createLogger({ level: settings.LOG_LEVEL });
+const pool = createPool({ databaseUrl: settings.DATABASE_URL, logger });
+await migrateDatabase({ pool, logger });
+
+const gateways = createGateways({ settings, clock });
+const app = createApp({ pool, gateways, clock, settings, logger });
+await app.startWorker();
+await app.listen();
+logger.info({ port: settings.PORT }, 'server listening');
+
+const signal = await new Promise((resolve) => {
+  process.on('SIGTERM', resolve);
+  process.on('SIGINT', resolve);
+});
+logger.info({ signal }, 'server stopping');
+await app.stop();
+await pool.end();
