@@ -1,0 +1,5 @@
+import { Router } from 'express';
+
+export function createEbayStandIn({ url, publicUrl }) {
+  return { router: Router(), environment: {}, controls: [] };
+}

@@ -1,0 +1,5 @@
+import { Router } from 'express';
+
+export function createStoreBillingStandIn({ url, publicUrl }) {
+  return { router: Router(), environment: {}, controls: [] };
+}
