@@ -1,0 +1,41 @@
+import { createHash } from 'node:crypto';
+import groupBy from 'lodash/groupBy.js';
+import isEqual from 'lodash/isEqual.js';
+import omit from 'lodash/omit.js';
+import sumBy from 'lodash/sumBy.js';
+import { listRememberedPackages, upsertRememberedPackage } from './rememberedPackageQueries.js';
+
+/** Identifies an order's contents, whatever the order of its lines. */
+function describeContents(items) {
+  const itemsByListing = groupBy(items, 'listing_id');
+  const listingIds = Object.keys(itemsByListing).sort();
+  return {
+    listingsHash: createHash('sha256').update(JSON.stringify(listingIds)).digest('base64'),
+    quantities: listingIds.map((listingId) => sumBy(itemsByListing[listingId], 'quantity')),
+  };
+}
+
+export function rememberPackage(database, { items, labelId, now }) {
+  return upsertRememberedPackage(database, { ...describeContents(items), labelId, now });
+}
+
+// A remembered weight includes the packaging, so it cannot be scaled to another quantity.
+function selectPackage(rememberedPackages, { listingsHash, quantities }) {
+  const candidates = rememberedPackages.filter((row) => row.listings_hash === listingsHash);
+  if (candidates.length === 0) return null;
+  const exactMatch = candidates.find((row) => isEqual(row.quantities, quantities));
+  return omit(exactMatch ?? { ...candidates[0], weight_oz: null }, 'listings_hash', 'quantities');
+}
+
+/**
+ * Returns a package or null for each order. `weight_oz` is null when the same listings were shipped
+ * before, but only in other quantities.
+ */
+export async function findRememberedPackages(database, { userId, orders }) {
+  const orderContents = orders.map((order) => describeContents(order.items));
+  const rememberedPackages = await listRememberedPackages(database, {
+    userId,
+    listingsHashes: orderContents.map((contents) => contents.listingsHash),
+  });
+  return orderContents.map((contents) => selectPackage(rememberedPackages, contents));
+}
