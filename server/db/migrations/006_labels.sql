@@ -16,11 +16,24 @@ create table labels (
   tags text[] not null default '{}',
   archived boolean not null default false,
   expected_delivery_date date,
-  created_at timestamptz not null,
+  -- Millisecond precision, so that a paging cursor holds the exact value.
+  created_at timestamptz(3) not null,
   last_event_at timestamptz,
+  -- Built by rules/labelSearch.js, which the app's offline search also uses.
+  recipient_text text not null default '',
+  tag_text text not null default '',
+  search_text text collate "C" generated always as (
+    recipient_text || ' ' || lower(coalesce(tracking_number, '')) || ' ' || tag_text
+  ) stored,
   check ((tracking_number is null) = (status in ('purchasing', 'failed')))
 );
-create index on labels (user_id, created_at desc, id desc);
+-- Common terms fill a page from the covering index; rare terms use the trigram index.
+create index labels_list_index on labels (user_id, archived, created_at desc, id desc)
+  include (search_text);
+-- Without fastupdate there is no pending list for every search to scan.
+create index labels_search_index on labels using gin (user_id, search_text gin_trgm_ops)
+  with (fastupdate = off);
+create index on labels (user_id, status, archived, created_at desc, id desc);
 create index on labels (shipment_id);
 create index on labels (rate_id);
 
@@ -33,3 +46,13 @@ create table label_documents (
   preview_png bytea,
   qr_png bytea
 );
+
+-- Each user's distinct tags, so that listing them reads no labels.
+create table user_tags (
+  user_id uuid not null references users on delete cascade,
+  folded_name text not null,
+  name text not null,
+  label_count integer not null,
+  primary key (user_id, folded_name)
+);
+create index on user_tags (user_id, label_count desc, folded_name);
