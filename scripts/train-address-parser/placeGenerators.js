@@ -1,0 +1,70 @@
+import { getCountryCallingCode, isSupportedCountry } from 'libphonenumber-js';
+import groupBy from 'lodash/groupBy.js';
+import { listRegionNames, worldCities, zipCodes } from './datasets.js';
+import { sampleBoolean, sampleItem } from './random.js';
+import { inventWord } from './wordGenerators.js';
+
+const citiesByCountry = groupBy(worldCities, 'country');
+const civilianZipCodes = zipCodes.filter(({ state }) => !['AA', 'AE', 'AP'].includes(state));
+const puertoRicoZipCodes = zipCodes.filter(({ state }) => state === 'PR');
+
+export const POPULATED_COUNTRIES = Object.keys(citiesByCountry).filter(
+  (country) => citiesByCountry[country].length >= 10,
+);
+
+function getCountryName(country) {
+  const language = sampleBoolean(0.7)
+    ? 'en'
+    : new Intl.Locale(`und-${country}`).maximize().language;
+  return new Intl.DisplayNames([language, 'en'], { type: 'region' }).of(country);
+}
+
+function createDomesticGenerators() {
+  const { zip, city, state } = sampleItem(civilianZipCodes);
+  const stateNames = listRegionNames('US')
+    .filter(([, code]) => code === state)
+    .map(([name]) => name);
+  // People also write neighbourhoods and misspellings, which the ZIP code does not confirm.
+  const sampleUnconfirmedCity = (expand) =>
+    sampleItem([
+      sampleItem(citiesByCountry.US).name,
+      expand('{anyCity}'),
+      inventWord(city, expand('{anyCity}')),
+      expand('{unlistedCity}'),
+    ]);
+  return {
+    city: (expand) => (sampleBoolean(0.87) ? city : sampleUnconfirmedCity(expand)),
+    regionCode: () => (sampleBoolean(0.02) ? `${state[0]}.${state[1]}.` : state),
+    regionName: () => (sampleBoolean(0.7) ? stateNames[0] : sampleItem(stateNames)) ?? state,
+    zipCode: () => zip,
+    unpaddedZipCode: () => String(Number(zip)),
+    puertoRicoCity: () => sampleItem(puertoRicoZipCodes).city,
+  };
+}
+
+function createForeignGenerators(country) {
+  const sampleCityName = () => sampleItem(citiesByCountry[country]).name;
+  const inventCityName = () => inventWord(sampleCityName(), sampleCityName());
+  const [regionName, regionCode] = sampleItem(listRegionNames(country));
+  return {
+    city: () => (sampleBoolean(0.85) ? sampleCityName() : inventCityName()),
+    otherCity: sampleCityName,
+    inventedCity: inventCityName,
+    province: () => sampleItem(citiesByCountry[country]).admin2,
+    regionCode: () => regionCode,
+    regionName: () => regionName,
+    countryCode: () => country,
+    countryName: () => getCountryName(country),
+    callingCode: () => (isSupportedCountry(country) ? getCountryCallingCode(country) : ''),
+  };
+}
+
+/** Returns the grammar's generators for one random place in `country`. */
+export function createPlaceGenerators(country) {
+  return {
+    anyCity: () => sampleItem(civilianZipCodes).city,
+    phoneNumber: (expand) =>
+      expand(country === 'US' || country === 'CA' ? '{usPhone}' : '{foreignPhone}'),
+    ...(country === 'US' ? createDomesticGenerators() : createForeignGenerators(country)),
+  };
+}
