@@ -11,3 +11,30 @@ export function insertNotification(database, notification) {
     [userId, dedupeKey, title, body, path, mailFallback],
   );
 }
+
+/** Returns the row with its user's `email` and `push_token`, or null once processed or deleted. */
+export function findPendingNotification(database, notificationId) {
+  return queryRow(
+    database,
+    `select notifications.*, users.email, users.push_token
+     from notifications join users on users.id = notifications.user_id
+     where notifications.id = $1 and processed_at is null`,
+    [notificationId],
+  );
+}
+
+export async function markNotificationProcessed(database, { notificationId, channel, now }) {
+  await database.query('update notifications set channel = $2, processed_at = $3 where id = $1', [
+    notificationId,
+    channel,
+    now,
+  ]);
+}
+
+export async function deleteNotificationsBefore(database, cutoff) {
+  await database.query('delete from notifications where processed_at < $1', [cutoff]);
+}
+
+export async function deletePushToken(database, pushToken) {
+  await database.query('update users set push_token = null where push_token = $1', [pushToken]);
+}

@@ -1,3 +1,4 @@
+import { isFinalStatus } from '@parcelwren/rules/labelStatus';
 import { addDays, addMinutes } from '@parcelwren/rules/time';
 
 const HOUR_MINUTES = 60;
@@ -18,8 +19,9 @@ export function getFirstPollTime(now) {
   return addMinutes(now, POLL_INTERVALS[0].intervalMinutes);
 }
 
-/** Returns when to poll `label` again, or null once it is older than MAX_TRACKING_DAYS. */
+/** Returns when to poll `label` again, or null once it is final or MAX_TRACKING_DAYS old. */
 export function getNextPollTime(label, now) {
+  if (isFinalStatus(label.status)) return null;
   if (now >= addDays(label.created_at, MAX_TRACKING_DAYS)) return null;
   const lastActivityAt = new Date(Math.max(label.created_at, label.last_event_at ?? 0));
   if (label.status === 'out_for_delivery' && now < addDays(lastActivityAt, 1)) {
