@@ -1,8 +1,16 @@
+import sum from 'lodash/sum.js';
+import sumBy from 'lodash/sumBy.js';
+
 /** What each plan allows. The server enforces this table and the screens display it. */
 export const PLANS = {
   free: { maxBatchSize: 20, maxSavedPackages: 3, hasDiscount: false, hasShippingNotice: false },
   plus: { maxBatchSize: 100, maxSavedPackages: 200, hasDiscount: true, hasShippingNotice: true },
 };
+
+export const STORES = ['apple', 'google'];
+
+/** How far back the Plans screen looks to judge whether Plus pays. */
+export const SAVINGS_WINDOW_DAYS = 30;
 
 const BASIS_POINTS_PER_WHOLE = 10_000;
 
@@ -32,4 +40,9 @@ export function computeBatchPrices(rates, { basisPoints, remainingCapCents }) {
     usedCents += rate.list_amount_cents - amountCents;
     return amountCents;
   });
+}
+
+/** The total that `computeBatchPrices` takes off the commercial prices. */
+export function computeBatchDiscount(rates, terms) {
+  return sumBy(rates, 'list_amount_cents') - sum(computeBatchPrices(rates, terms));
 }

@@ -2,16 +2,38 @@ import { computeSubscriberPrice, getPlan } from '@parcelwren/rules/plans';
 import { DateTime } from 'luxon';
 import { sumDiscountCents } from '../purchases/spendingQueries.js';
 
-/** The `terms` of `computeSubscriberPrice` for this user now. The cap is per UTC calendar month. */
+/** False for a subscriber whose only purchase is a Sandbox or test purchase. */
+function hasDiscount(user, now) {
+  return user.discount_expires_at !== null && user.discount_expires_at > now;
+}
+
+/** The cap is per UTC calendar month. */
+function getCapMonthStart(now) {
+  return DateTime.fromJSDate(now, { zone: 'utc' }).startOf('month');
+}
+
+function sumUsedCapCents(database, { user, now }) {
+  return sumDiscountCents(database, { userId: user.id, since: getCapMonthStart(now).toJSDate() });
+}
+
+/** The `terms` of `computeSubscriberPrice` for this user now. */
 export async function getDiscountTerms(database, { settings, user, now }) {
-  if (!user.discount_expires_at || user.discount_expires_at <= now) {
-    return { basisPoints: 0, remainingCapCents: 0 };
-  }
-  const since = DateTime.fromJSDate(now, { zone: 'utc' }).startOf('month').toJSDate();
-  const usedCents = await sumDiscountCents(database, { userId: user.id, since });
+  if (!hasDiscount(user, now)) return { basisPoints: 0, remainingCapCents: 0 };
+  const usedCents = await sumUsedCapCents(database, { user, now });
   return {
     basisPoints: settings.PLUS_DISCOUNT_BASIS_POINTS,
     remainingCapCents: Math.max(0, settings.PLUS_MONTHLY_CAP_CENTS - usedCents),
+  };
+}
+
+/** The API's `discount`: the terms on offer, and this user's use of the cap. */
+export async function describeDiscount(database, { settings, user, now }) {
+  return {
+    is_active: hasDiscount(user, now),
+    basis_points: settings.PLUS_DISCOUNT_BASIS_POINTS,
+    monthly_cap_cents: settings.PLUS_MONTHLY_CAP_CENTS,
+    used_cap_cents: await sumUsedCapCents(database, { user, now }),
+    cap_resets_at: getCapMonthStart(now).plus({ months: 1 }).toJSDate(),
   };
 }
 
