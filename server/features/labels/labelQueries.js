@@ -78,8 +78,9 @@ export function findLabelRates(database, rateIds) {
 export function listLabelEvents(database, labelIds) {
   return queryRows(
     database,
-    `select id, label_id, code, description, city, status, occurred_at from tracking_events
-     where label_id = any($1) order by occurred_at desc, id`,
+    `select id, label_id, code, description, city, status, status_detail, is_pre_shipment,
+       occurred_at
+     from tracking_events where label_id = any($1) order by occurred_at desc, id`,
     [labelIds],
   );
 }

@@ -1,0 +1,1 @@
+export const PAPER_SIZES = ['4x6', 'letter'];
