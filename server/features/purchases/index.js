@@ -1,1 +1,19 @@
-export const purchasesFeature = { routes: [], jobs: {}, sweeps: {} };
+import { deletePaymentCustomer } from './paymentMethods.js';
+import { advanceDueRefunds } from './refundRoutine.js';
+import { purchaseRoutes } from './routes.js';
+import { advanceDuePurchases, advancePurchase } from './routine.js';
+import { cancelStrayLabels } from './strayLabels.js';
+
+export const purchasesFeature = {
+  routes: purchaseRoutes,
+  jobs: {
+    deletePaymentCustomer,
+    resumePurchase: (context, { purchaseId }) => advancePurchase(context, purchaseId),
+  },
+  sweeps: {
+    advanceDuePurchases,
+    // The worker passes a payload, which these two would read as their optional purchaseId.
+    cancelStrayLabels: (context) => cancelStrayLabels(context),
+    advanceDueRefunds: (context) => advanceDueRefunds(context),
+  },
+};
