@@ -41,6 +41,7 @@ create table orders (
   requested_service text,
   ships_via_hub boolean not null default false,
   ordered_at timestamptz not null,
+  modified_at timestamptz not null,
   ship_by_at timestamptz,
   -- The marketplace's view: marked as shipped; paid and not cancelled.
   is_fulfilled boolean not null default false,
@@ -62,7 +63,7 @@ create table orders (
 );
 create index on orders (connection_id, coalesce(ship_by_at, ordered_at), id)
   where status = 'awaiting';
-create index on orders (connection_id, ordered_at, id) where status = 'shipped';
+create index on orders (connection_id, ordered_at, id) where status <> 'closed';
 create index on orders (connection_id) where tracking_upload_status = 'pending';
 create index on orders (buyer_username);
 create index on orders (buyer_address_id);

@@ -1,1 +1,16 @@
-export const ordersFeature = { routes: [], jobs: {}, sweeps: {} };
+import { deleteExpiredAuthorizations } from './authorizationQueries.js';
+import { eraseBuyer } from './erasure.js';
+import { orderRoutes } from './routes.js';
+import { storeRoutes } from './storeRoutes.js';
+import { syncDueStores } from './sync.js';
+import { uploadTracking } from './trackingUploads.js';
+
+export const ordersFeature = {
+  routes: [...storeRoutes, ...orderRoutes],
+  jobs: { uploadTracking, eraseBuyer },
+  sweeps: {
+    syncDueStores,
+    deleteExpiredStoreAuthorizations: ({ pool, clock }) =>
+      deleteExpiredAuthorizations(pool, clock.now()),
+  },
+};

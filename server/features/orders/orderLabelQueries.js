@@ -25,7 +25,7 @@ export function detachLabel(database, { orderId, labelId }) {
 export function findPendingUpload(database, orderId) {
   return queryRow(
     database,
-    `select orders.id as order_id, connection_id, external_order_id, items, label_id, tracking_number
+    `select orders.id, connection_id, external_order_id, items, label_id, tracking_number, user_id
      from orders join labels on labels.id = label_id
      where orders.id = $1 and tracking_upload_status = 'pending'`,
     [orderId],
