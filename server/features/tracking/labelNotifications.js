@@ -10,13 +10,20 @@ const PREFERENCE_COLUMNS = {
   exception: 'notify_exception',
 };
 
-const TITLES = {
-  out_for_delivery: { default: 'Out for delivery', returned: 'Coming back to you today' },
-  delivered: { default: 'Delivered', returned: 'Returned to you' },
+/** By status, then status detail. `phrase` completes "Your package to <recipient> …". */
+const MESSAGES = {
+  out_for_delivery: {
+    default: { title: 'Out for delivery', phrase: 'should arrive today' },
+    returned: { title: 'Coming back today', phrase: 'was returned and should reach you today' },
+  },
+  delivered: {
+    default: { title: 'Delivered', phrase: 'has arrived' },
+    returned: { title: 'Returned to you', phrase: 'is back at your return address' },
+  },
   exception: {
-    default: 'Delivery problem',
-    returned: 'On its way back to you',
-    held_for_pickup: 'Held for pickup',
+    default: { title: 'Delivery problem', phrase: 'ran into a problem' },
+    returned: { title: 'On its way back to you', phrase: 'couldn’t be delivered' },
+    held_for_pickup: { title: 'Held for pickup', phrase: 'is waiting at the Post Office' },
   },
 };
 
@@ -43,13 +50,15 @@ export async function notifyScan(transaction, label, scan) {
   const user = await findUser(transaction, label.user_id);
   if (!user[preferenceColumn]) return;
 
-  const titles = TITLES[label.status];
-  const recipient = await describeRecipient(transaction, label);
+  const messages = MESSAGES[label.status];
+  const { title, phrase } = messages[label.status_detail] ?? messages.default;
+  const summary = `Your package to ${await describeRecipient(transaction, label)} ${phrase}.`;
+  const isException = label.status === 'exception';
   await enqueueLabelNotification(transaction, label, {
     // One package can have several exceptions, such as a missed delivery and then a return.
-    topic: label.status === 'exception' ? `exception:${scan.code}` : label.status,
-    title: titles[label.status_detail] ?? titles.default,
-    body: `Your package to ${recipient}: ${scan.description}`,
+    topic: isException ? `exception:${scan.code}` : label.status,
+    title,
+    body: isException ? `${summary} USPS says: ${scan.description}` : summary,
   });
 }
 
