@@ -46,3 +46,9 @@ export function computeBatchPrices(rates, { basisPoints, remainingCapCents }) {
 export function computeBatchDiscount(rates, terms) {
   return sumBy(rates, 'list_amount_cents') - sum(computeBatchPrices(rates, terms));
 }
+
+/** The monthly base postage whose discount equals `costCents`; null when no amount does. */
+export function computeBreakEvenCents(costCents, { basisPoints, monthlyCapCents }) {
+  if (basisPoints === 0 || costCents > monthlyCapCents) return null;
+  return Math.ceil((costCents * BASIS_POINTS_PER_WHOLE) / basisPoints);
+}

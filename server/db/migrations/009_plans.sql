@@ -36,6 +36,9 @@ create table subscription_renewals (
   observed_at timestamptz not null
 );
 
+-- For the savings figures; savingsQueries.js repeats this predicate.
+create index labels_paid on labels (user_id, created_at desc, id desc)
+  where status not in ('purchasing', 'failed', 'refund_requested', 'refunded');
 -- The monthly cap bounds how many labels a user has in this index.
 create index labels_discounted on labels (user_id) where discount_cents > 0;
 

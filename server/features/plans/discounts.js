@@ -28,11 +28,12 @@ export async function getDiscountTerms(database, { settings, user, now }) {
 
 /** The API's `discount`: the terms on offer, and this user's use of the cap. */
 export async function describeDiscount(database, { settings, user, now }) {
+  const isActive = hasDiscount(user, now);
   return {
-    is_active: hasDiscount(user, now),
+    is_active: isActive,
     basis_points: settings.PLUS_DISCOUNT_BASIS_POINTS,
     monthly_cap_cents: settings.PLUS_MONTHLY_CAP_CENTS,
-    used_cap_cents: await sumUsedCapCents(database, { user, now }),
+    used_cap_cents: isActive ? await sumUsedCapCents(database, { user, now }) : 0,
     cap_resets_at: getCapMonthStart(now).plus({ months: 1 }).toJSDate(),
   };
 }

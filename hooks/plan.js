@@ -1,0 +1,112 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import sortBy from 'lodash/sortBy';
+import { useState } from 'react';
+import { useServices } from '../contexts/services';
+import { AppError } from '../services/errors';
+import { PERSISTED } from '../services/queryClient';
+import { useAccountMutation, useUser } from './account';
+
+export const RECEIPT_NOT_SENT_CODE = 'plans:receipt_not_sent';
+
+const PLAN_QUERY_KEY = ['plan'];
+const RECEIPT_REFUSAL_STATUSES = [409, 422];
+
+export function usePlanOverview() {
+  const { api } = useServices();
+  // Every label changes the savings, so the screen refetches whenever it opens.
+  return useQuery({
+    queryKey: PLAN_QUERY_KEY,
+    queryFn: () => api.getPlan(),
+    staleTime: 0,
+    ...PERSISTED,
+  });
+}
+
+/** The products that the device's store sells, and which one is selected. */
+export function useOffer(overview) {
+  const { billing } = useServices();
+  const [selectedId, selectProduct] = useState(null);
+  // The server must be able to verify this store's receipts, or the user would pay for nothing.
+  const isAvailable = Boolean(overview?.stores.includes(billing.store));
+  const productIds = overview?.product_ids;
+
+  async function fetchProducts() {
+    const products = await billing.getProducts(productIds);
+    if (products.length === 0) throw new Error(`The store has no product in [${productIds}]`);
+    return sortBy(products, 'priceCents');
+  }
+
+  const query = useQuery({
+    queryKey: ['products', productIds],
+    queryFn: fetchProducts,
+    enabled: isAvailable,
+  });
+  const products = query.data ?? [];
+  return {
+    store: billing.store,
+    isAvailable,
+    products,
+    selectedProduct: products.find(({ id }) => id === selectedId) ?? products[0],
+    selectProduct,
+    hasFailed: query.isLoadingError,
+    refetch: query.refetch,
+  };
+}
+
+/** Returns `sendReceipt(purchase)`, which resolves with the plan that the server then grants. */
+export function useSendReceipt() {
+  const queryClient = useQueryClient();
+  const { mutateAsync } = useAccountMutation(useServices().api.sendReceipt);
+  return async function sendReceipt(purchase) {
+    const { user } = await mutateAsync(purchase);
+    await queryClient.invalidateQueries({ queryKey: PLAN_QUERY_KEY });
+    return user.plan;
+  };
+}
+
+/**
+ * Buying and restoring share one mutation, so only one runs at a time and only the latest result
+ * shows. `outcome` is purchased, pending, cancelled, restored or nothing_to_restore.
+ */
+export function useStoreActions({ onSubscribed }) {
+  const { billing } = useServices();
+  const accountId = useUser().id;
+  const sendReceipt = useSendReceipt();
+
+  async function buyProduct(productId) {
+    const { outcome, purchase } = await billing.buy({ productId, accountId });
+    if (!purchase) return outcome;
+    try {
+      return (await sendReceipt(purchase)) === 'plus' ? 'purchased' : 'pending';
+    } catch (error) {
+      if (RECEIPT_REFUSAL_STATUSES.includes(error.status)) throw error;
+      // The store has charged the user; useReceiptRecovery sends the receipt again.
+      throw new AppError(RECEIPT_NOT_SENT_CODE);
+    }
+  }
+
+  async function restorePurchase() {
+    const purchase = await billing.restore({ accountId });
+    const plan = purchase && (await sendReceipt(purchase));
+    return plan === 'plus' ? 'restored' : 'nothing_to_restore';
+  }
+
+  const mutation = useMutation({
+    mutationFn: ({ action, productId }) =>
+      action === 'buy' ? buyProduct(productId) : restorePurchase(),
+  });
+  // A callback given to `mutate` is skipped once the screen has closed.
+  const callbacks = {
+    onSuccess(outcome) {
+      if (outcome === 'purchased' || outcome === 'restored') onSubscribed();
+    },
+  };
+
+  return {
+    buy: (productId) => mutation.mutate({ action: 'buy', productId }, callbacks),
+    restore: () => mutation.mutate({ action: 'restore' }, callbacks),
+    pendingAction: mutation.isPending ? mutation.variables.action : null,
+    outcome: mutation.data,
+    error: mutation.error,
+  };
+}
