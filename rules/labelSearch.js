@@ -82,3 +82,15 @@ export function resolveLookup({ trackingNumbers, isBatch }, candidates) {
     notFound: isBatch ? trackingNumbers.filter((number) => !labelsByNumber.has(number)) : [],
   };
 }
+
+/** Searches API labels in memory as the server searches the database. */
+export function filterLabels(labels, { search, tag, archived }) {
+  if (isLookup(search)) return resolveLookup(search, labels);
+  const isMatch = (label) => label.archived === archived && matchesTextSearch(label, search, tag);
+  return { labels: labels.filter(isMatch), notFound: [] };
+}
+
+/** The shortest query with the same results, which keeps 500 pasted links out of the URL. */
+export function formatLabelSearch({ terms, trackingNumbers }) {
+  return [...terms, ...trackingNumbers].join(' ');
+}

@@ -1,8 +1,8 @@
-import { hasDocument } from '@parcelwren/rules/labelStatus';
 import { ApiError, NotFoundError } from '../../http/errors.js';
 import { findDocuments, findPdfs, storePreview } from './documentQueries.js';
 import { findLabelRows } from './labelQueries.js';
 import { LABEL_NOT_FOUND_MESSAGE } from './labels.js';
+import { isDocumentAvailable } from './labelViews.js';
 import { composePdf, renderPreview } from './rendering/index.js';
 
 /** @param {string[]} labelIds Distinct. */
@@ -13,8 +13,9 @@ async function assertPrintable(database, user, labelIds) {
   if (labels.some((label) => label.tracking_number === null)) {
     throw new ApiError(409, 'label_not_purchased', 'A label can be printed once it’s bought.');
   }
-  if (!labels.every(hasDocument)) {
-    const message = 'A label can’t be printed once you’ve asked for its refund.';
+  if (!labels.every(isDocumentAvailable)) {
+    const message =
+      'A label can’t be printed after a refund request, or once its address is erased.';
     throw new ApiError(409, 'label_withdrawn', message);
   }
 }

@@ -65,9 +65,14 @@ export async function deleteLabel(database, labelId) {
   await database.query('delete from labels where id = $1', [labelId]);
 }
 
-/** Returns `labels` rows in no particular order. */
+/** Returns `labels` rows in no particular order. Erasing a buyer's data deletes the stored PDF. */
 export function findLabelRows(database, labelIds) {
-  return queryRows(database, 'select * from labels where id = any($1)', [labelIds]);
+  return queryRows(
+    database,
+    `select *, exists (select from label_documents where label_id = id) as has_stored_pdf
+     from labels where id = any($1)`,
+    [labelIds],
+  );
 }
 
 export function findLabelRates(database, rateIds) {

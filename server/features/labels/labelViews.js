@@ -23,13 +23,18 @@ const PUBLIC_COLUMNS = [
   'expected_delivery_date',
 ];
 
+/** @param {object} row A row from `findLabelRows`. */
+export function isDocumentAvailable(row) {
+  return hasDocument(row) && row.has_stored_pdf;
+}
+
 function presentLabel({ clock, settings }, row, { shipment, rate, refund = null, events = [] }) {
   const refundDeadline = getRefundDeadline(row, settings.REFUND_WINDOW_DAYS);
   return {
     ...pick(row, PUBLIC_COLUMNS),
-    pdf_url: hasDocument(row) ? `${settings.PUBLIC_URL}/v1/labels/${row.id}/pdf` : null,
+    pdf_url: isDocumentAvailable(row) ? `${settings.PUBLIC_URL}/v1/labels/${row.id}/pdf` : null,
     // The Post Office prints the label from this id, so it is withdrawn with the PDF.
-    label_broker_id: hasDocument(row) ? row.label_broker_id : null,
+    label_broker_id: isDocumentAvailable(row) ? row.label_broker_id : null,
     refundable_until: refundDeadline && refundDeadline >= clock.now() ? refundDeadline : null,
     refund,
     service: rate.service,

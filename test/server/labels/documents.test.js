@@ -119,6 +119,12 @@ test('a refund request removes the PDF address and the Label Broker id', async (
   assert.deepEqual([pdf_url, label_broker_id], [null, null]);
 });
 
+test('a label whose documents were erased is withdrawn', async () => {
+  const erasedLabel = await buyLabel(client);
+  await server.pool.query('delete from label_documents where label_id = $1', [erasedLabel.id]);
+  assert.deepEqual(await collectErrorCodes(client, erasedLabel), ['label_withdrawn']);
+});
+
 test('a failed label has no documents', async () => {
   const failedLabel = await buyRefusedLabel(client, server.controls);
   assert.deepEqual(await collectErrorCodes(client, failedLabel), ['label_not_purchased']);

@@ -1,0 +1,2 @@
+/** iOS and Android decode barcodes natively, so there is nothing to load. */
+export async function loadBarcodeDecoder() {}
