@@ -4,7 +4,7 @@ import min from 'lodash/min.js';
 import orderBy from 'lodash/orderBy.js';
 
 /**
- * Pure functions from stored store data to a plan.
+ * Pure functions from stored subscriptions to a plan.
  *
  * @typedef {object} Subscription A `subscriptions` row, and:
  * @property {object[]} periods Its `subscription_periods` rows.
@@ -64,8 +64,8 @@ export function derivePlan(subscriptions) {
   const planExpiresAt = max(subscriptions.map(computeExpiry)) ?? null;
   return {
     plan: planExpiresAt ? 'plus' : 'free',
-    planExpiresAt,
-    discountExpiresAt: max(paidSubscriptions.map(computeExpiry)) ?? null,
+    plan_expires_at: planExpiresAt,
+    discount_expires_at: max(paidSubscriptions.map(computeExpiry)) ?? null,
   };
 }
 

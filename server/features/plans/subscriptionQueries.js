@@ -107,9 +107,9 @@ export function claimDueSubscriptions(database, { now, retryAt, limit }) {
   );
 }
 
-export async function setUserPlan(database, userId, { plan, planExpiresAt, discountExpiresAt }) {
+export async function setUserPlan(database, userId, planColumns) {
   await database.query(
     'update users set plan = $2, plan_expires_at = $3, discount_expires_at = $4 where id = $1',
-    [userId, plan, planExpiresAt, discountExpiresAt],
+    [userId, planColumns.plan, planColumns.plan_expires_at, planColumns.discount_expires_at],
   );
 }
