@@ -37,3 +37,14 @@ export function buildCustomsDescription(title) {
     omission: '',
   });
 }
+
+/**
+ * What the seller has to correct on eBay by hand: a refunded label's number that it still shows,
+ * or a number that it refused.
+ *
+ * @returns {'stale' | 'refused' | null}
+ */
+export function findTrackingProblem({ stale_tracking_numbers, tracking_upload_status }) {
+  if (stale_tracking_numbers.length > 0) return 'stale';
+  return tracking_upload_status === 'failed' ? 'refused' : null;
+}

@@ -6,6 +6,7 @@ import {
   eraseAddresses,
   eraseLabelRecipients,
   eraseOrderBuyer,
+  hasPurchaseInProgressTo,
   listBuyerAddressCopies,
   listBuyerOrders,
   listLabelsTo,
@@ -32,11 +33,11 @@ export async function eraseAccount({ pool, live }, { userId, username }) {
 
 async function eraseBuyerData(transaction, order) {
   const addressIds = await listBuyerAddressCopies(transaction, order);
-  const labels = await listLabelsTo(transaction, addressIds);
   // That purchase would store a PDF with the address after the erasure. Throwing retries the job.
-  if (labels.some((label) => label.status === 'purchasing')) {
-    throw new Error(`order ${order.id} has a label in status purchasing`);
+  if (await hasPurchaseInProgressTo(transaction, addressIds)) {
+    throw new Error(`order ${order.id} has a purchase in progress`);
   }
+  const labels = await listLabelsTo(transaction, addressIds);
   const labelIds = labels.map((label) => label.id);
   await eraseLabelRecipients(transaction, { userId: order.user_id, labelIds });
   await eraseAddresses(transaction, addressIds);

@@ -64,10 +64,20 @@ export async function listBuyerAddressCopies(database, order) {
   return rows.map((row) => row.id);
 }
 
+export async function hasPurchaseInProgressTo(database, addressIds) {
+  const item = await queryRow(
+    database,
+    `select from purchase_items join shipments on shipments.id = shipment_id
+     where to_id = any($1) and state in ('pending', 'bought')`,
+    [addressIds],
+  );
+  return item !== null;
+}
+
 export function listLabelsTo(database, addressIds) {
   return queryRows(
     database,
-    `select labels.id, status from labels join shipments on shipments.id = shipment_id
+    `select labels.id from labels join shipments on shipments.id = shipment_id
      where to_id = any($1)`,
     [addressIds],
   );

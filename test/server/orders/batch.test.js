@@ -128,12 +128,17 @@ test('a row gets the service that the buyer chose unless the seller chooses anot
   );
 });
 
-test('a USPS refusal affects only its own row', async () => {
+test('a USPS outage affects only the rows that are not quoted yet', async () => {
   const { client, orders } = await createSeller(server);
-  faults.add({ service: 'usps', operation: 'rates', mode: 'busy', times: 1 });
   // No other test quotes this weight, so no cached carrier reply hides the fault.
-  const rows = await quoteRows(client, orders, { package: { ...SMALL_BOX, weight_oz: 333 } });
-  assert.deepEqual(rows.map((row) => row.problem?.code).sort(), ['quote', undefined]);
+  const choice = { package: { ...SMALL_BOX, weight_oz: 333 } };
+  await quoteRows(client, [orders[0]], choice);
+  faults.add({ service: 'usps', operation: 'rates', mode: 'fail' });
+  const rows = await quoteRows(client, orders, choice);
+  assert.deepEqual(
+    rows.map((row) => row.problem?.code),
+    [undefined, 'quote'],
+  );
 });
 
 test('the free plan refuses a batch of 21', async () => {
