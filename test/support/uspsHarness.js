@@ -40,6 +40,8 @@ export async function setUpUsps() {
   const exchanges = [];
   const app = express().use(express.json(), createExchangeRecorder(exchanges));
   const httpServer = app.listen(0, '127.0.0.1');
+  // An idle timeout can close a socket just as a slow test reuses it.
+  httpServer.keepAliveTimeout = 0;
   await once(httpServer, 'listening');
 
   const url = `http://127.0.0.1:${httpServer.address().port}`;

@@ -43,9 +43,10 @@ export function computeZone(origin, destination) {
 
 /** A military origin can be anywhere, so it gets the westernmost and easternmost time zones. */
 function listTimeZones(origin) {
-  return isMilitary(origin)
-    ? ['UTC-12', 'UTC+14']
-    : [findTimeZone(origin.latitude, origin.longitude)];
+  if (isMilitary(origin)) return ['UTC-12', 'UTC+14'];
+  // tz-lookup puts American Samoa on the wrong side of the date line.
+  if (origin.state === 'AS') return ['Pacific/Pago_Pago'];
+  return [findTimeZone(origin.latitude, origin.longitude)];
 }
 
 /** `mailingDate` is local to the origin. */

@@ -23,8 +23,9 @@ function buildAddressee({ name, company, phone }) {
   const words = transliterateText(name ?? '').split(' ');
   const lastName = words.length > 1 ? words.pop() : '';
   const firstName = words.join(' ');
+  const firm = transliterateText(company ?? '');
   return buildTextFields({
-    ...(lastName || company ? { firstName, lastName, firm: company } : { firm: firstName }),
+    ...(lastName || firm ? { firstName, lastName, firm } : { firm: firstName }),
     phone: PHONE_PATTERN.test(phone) ? phone : '',
   });
 }
@@ -63,8 +64,9 @@ export function buildInternationalAddress(address) {
 }
 
 export function buildFromAddress({ from, customs }) {
+  const address = buildDomesticAddress(from);
   // A label with a customs form needs `firm` (160023).
-  return buildDomesticAddress(customs ? { ...from, company: from.company || from.name } : from);
+  return customs ? { firm: transliterateText(from.name ?? ''), ...address } : address;
 }
 
 /**

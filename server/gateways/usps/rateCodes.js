@@ -15,7 +15,7 @@ const SOFT_PACK_INDICATORS = ['P5', 'P6', 'P7', 'P8', 'P9', 'Q6', 'Q7', 'Q8', 'Q
 export const RATE_INDICATORS = {
   SP: { pricing: 'weight' },
   PA: { pricing: 'weight' },
-  DR: { pricing: 'dimensional' },
+  DR: { pricing: 'weight' },
   OS: { pricing: 'oversized' },
   CP: { pricing: 'cubic', packageType: 'box' },
   ...Object.fromEntries(

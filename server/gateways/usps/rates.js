@@ -1,5 +1,5 @@
 import { OUNCES_PER_POUND, roundMeasurement } from '@parcelwren/rules/numbers';
-import { isFlatRate } from '@parcelwren/rules/packages';
+import { isFlatRate, MAX_WEIGHT_OZ } from '@parcelwren/rules/packages';
 import { listCandidateServices } from '@parcelwren/rules/services';
 import { transliterateText } from '@parcelwren/rules/text';
 import { MILITARY_REGIONS } from '@parcelwren/rules/usRegions';
@@ -18,6 +18,9 @@ import {
   SERVICES_BY_MAIL_CLASS,
 } from './rateCodes.js';
 import { buildMeasurements, convertToCents, convertToDollars } from './units.js';
+
+// 11 lb, for just over a cubic foot. No mailable parcel has a dimensional weight of 176 lb.
+const MIN_DIMENSIONAL_WEIGHT_OZ = 176;
 
 function buildDestination({ country, postal_code }) {
   if (country === 'US') {
@@ -95,12 +98,18 @@ function parseExtras(rateOption, requestedCodes) {
   return extras;
 }
 
-/** `dimWeight` is in ounces. International rates have no dimensional rate indicator. */
-function parsePricing({ rateIndicator, dimWeight }, weightPounds) {
-  const { pricing } = RATE_INDICATORS[rateIndicator];
+/** USPS documents `dimWeight` in ounces, but recorded responses give it in pounds. */
+function parseDimensionalWeightOz({ dimWeight = 0 }) {
+  return dimWeight < MIN_DIMENSIONAL_WEIGHT_OZ ? dimWeight * OUNCES_PER_POUND : dimWeight;
+}
+
+/** International rates have no dimensional rate indicator, so the weights are compared. */
+function parsePricing(rate, weightPounds) {
+  const { pricing } = RATE_INDICATORS[rate.rateIndicator];
   const weightOz = roundMeasurement(weightPounds * OUNCES_PER_POUND);
-  return ['weight', 'dimensional'].includes(pricing) && dimWeight > weightOz
-    ? { pricing: 'dimensional', billed_weight_oz: dimWeight }
+  const dimensionalWeightOz = Math.min(parseDimensionalWeightOz(rate), MAX_WEIGHT_OZ);
+  return pricing === 'weight' && dimensionalWeightOz > weightOz
+    ? { pricing: 'dimensional', billed_weight_oz: dimensionalWeightOz }
     : { pricing, billed_weight_oz: weightOz };
 }
 
