@@ -13,6 +13,6 @@ export const purchaseSchema = z.object({
 });
 
 /** A Label Broker QR code is for domestic parcels with no customs form and no hazardous goods. */
-export function canUseQrCode({ international, customs, hazmat_category }) {
+export function supportsQrCode({ international, customs, hazmat_category }) {
   return !international && !customs && !hazmat_category;
 }

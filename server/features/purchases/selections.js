@@ -1,4 +1,4 @@
-import { canUseQrCode } from '@parcelwren/rules/purchases';
+import { supportsQrCode } from '@parcelwren/rules/purchases';
 import keyBy from 'lodash/keyBy.js';
 import { NotFoundError, ValidationError } from '../../http/errors.js';
 import { findRates } from '../shipments/rateQueries.js';
@@ -26,7 +26,7 @@ function validateSelections(selections, labelFormat) {
   if (hasDuplicates(shipmentIds) || hasDuplicates(orderIds)) {
     throw new ValidationError({ rate_ids: 'Choose only one rate for each package or order.' });
   }
-  if (labelFormat === 'qr' && !selections.every(({ shipment }) => canUseQrCode(shipment))) {
+  if (labelFormat === 'qr' && !selections.every(({ shipment }) => supportsQrCode(shipment))) {
     throw new ValidationError({
       label_format: 'Packages with a customs form or hazardous materials need a printed label.',
     });
