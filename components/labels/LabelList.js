@@ -49,6 +49,7 @@ export default function LabelList({ results, emptyState }) {
 
   return (
     <FlatList
+      testID={isLocal ? 'local-labels' : 'server-labels'}
       data={labels}
       renderItem={renderLabel}
       initialNumToRender={6}

@@ -27,11 +27,26 @@ create table labels (
   ) stored,
   check ((tracking_number is null) = (status in ('purchasing', 'failed')))
 );
--- Common terms fill a page from the covering index; rare terms use the trigram index.
+
+-- One key per n-gram without a space: 2 characters, or 3 from a digit, since pairs of digits are too
+-- common. Unlike pg_trgm, this indexes two-letter terms, and mixing in user_id keeps other users'
+-- labels out of the posting lists that a search reads.
+create function hash_ngrams(user_id uuid, content text) returns integer[]
+language sql immutable strict parallel safe cost 1000
+return array(
+  select uuid_hash(user_id) # hashtext(ngram)
+  from (
+    select substr(content || ' ', start_index,
+      case when strpos('0123456789', substr(content, start_index, 1)) > 0 then 3 else 2 end) as ngram
+    from generate_series(1, length(content)) as start_index) as ngrams
+  where strpos(ngram, ' ') = 0
+);
+
+-- Common terms fill a page from the covering index; rare terms use the n-gram index.
 create index labels_list_index on labels (user_id, archived, created_at desc, id desc)
   include (search_text);
 -- Without fastupdate there is no pending list for every search to scan.
-create index labels_search_index on labels using gin (user_id, search_text gin_trgm_ops)
+create index labels_search_index on labels using gin (hash_ngrams(user_id, search_text))
   with (fastupdate = off);
 create index on labels (user_id, status, archived, created_at desc, id desc);
 create index on labels (shipment_id);

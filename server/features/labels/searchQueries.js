@@ -1,41 +1,61 @@
 import { queryRows } from '../../db/queries.js';
 
+// A term in more than about 1% of labels fills a page from this many of the newest.
+const RECENT_ROW_COUNT = 2000;
+// Matches text for which the SQL function hash_ngrams returns at least one key.
+const NGRAM_PATTERN = /\d[^ ]{2}|[^ \d][^ ]/u;
+const NEWEST_FIRST = 'order by created_at desc, id desc';
+// Statements are unnamed, so the planner sees each null parameter and drops its condition.
+const LIST_CONDITIONS = `user_id = $1 and archived = $2 and ($3::text is null or status = $3)
+  and ($4::timestamptz is null or (created_at, id) < ($4, $5::uuid))`;
+
 function buildContainsPattern(substring) {
   return `%${substring.replace(/[%_\\]/g, '\\$&')}%`;
+}
+
+/** Parameters $1 to $7 of both search statements. */
+function buildValues({ userId, archived, status, cursor, substrings, limit }) {
+  const patterns = substrings.map(buildContainsPattern);
+  return [userId, archived, status, cursor?.createdAt, cursor?.id, patterns, limit];
+}
+
+/** Reads the covering index in order. A null `maxScannedRowCount` means no bound. */
+function scanNewestLabels(database, filter, maxScannedRowCount) {
+  return queryRows(
+    database,
+    `select id, created_at from (
+       select id, created_at, search_text from labels
+       where ${LIST_CONDITIONS} ${NEWEST_FIRST} limit $8) as newest
+     where search_text like all ($6) ${NEWEST_FIRST} limit $7`,
+    [...buildValues(filter), maxScannedRowCount],
+  );
+}
+
+/** Materializing stops the planner from hashing every row of the ordered index instead. */
+function searchNgramIndex(database, filter) {
+  return queryRows(
+    database,
+    `with matches as materialized (
+       select id, created_at from labels
+       where hash_ngrams(user_id, search_text) @> hash_ngrams($1, $8)
+         and ${LIST_CONDITIONS} and search_text like all ($6))
+     select id, created_at from matches ${NEWEST_FIRST} limit $7`,
+    [...buildValues(filter), filter.substrings.join(' ')],
+  );
 }
 
 /**
  * Returns `{id, created_at}` of the matching labels, newest first.
  *
- * @param {object} filter
+ * @param {object} filter `userId`, `archived`, `limit`, an optional `status`, and:
  * @param {string[]} filter.substrings Each must occur in `search_text`.
  * @param {{createdAt: Date, id: string}} [filter.cursor] The last row of the previous page.
  */
-export function searchLabelRows(database, { userId, archived, status, substrings, cursor, limit }) {
-  const values = [];
-  function bindValue(value) {
-    values.push(value);
-    return `$${values.length}`;
-  }
-
-  // One LIKE per substring, in an unnamed statement, lets the planner pick an index for the terms.
-  const conditions = [
-    `user_id = ${bindValue(userId)}`,
-    `archived = ${bindValue(archived)}`,
-    ...substrings.map((text) => `search_text like ${bindValue(buildContainsPattern(text))}`),
-  ];
-  if (status) {
-    conditions.push(`status = ${bindValue(status)}`);
-  }
-  if (cursor) {
-    conditions.push(`(created_at, id) < (${bindValue(cursor.createdAt)}, ${bindValue(cursor.id)})`);
-  }
-  return queryRows(
-    database,
-    `select id, created_at from labels where ${conditions.join(' and ')}
-     order by created_at desc, id desc limit ${bindValue(limit)}`,
-    values,
-  );
+export async function searchLabelRows(database, filter) {
+  const hasNgram = filter.substrings.some((substring) => NGRAM_PATTERN.test(substring));
+  if (!hasNgram) return scanNewestLabels(database, filter, null);
+  const recentRows = await scanNewestLabels(database, filter, RECENT_ROW_COUNT);
+  return recentRows.length === filter.limit ? recentRows : searchNgramIndex(database, filter);
 }
 
 /** Returns `{id, tracking_number}` in no particular order. */

@@ -138,6 +138,11 @@ test('paging returns each label once when timestamps are equal', async () => {
   assert.equal(lastPage.next_cursor, null);
 });
 
+test('a search continues from its cursor', async () => {
+  const { next_cursor } = (await requestLabels({ q: 'etsy', limit: 1 })).body;
+  await assertResults({ q: 'etsy', cursor: next_cursor }, [austin, boston]);
+});
+
 test('a malformed cursor is invalid input', async () => {
   assert.equal((await requestLabels({ cursor: '12_x' })).status, 422);
 });

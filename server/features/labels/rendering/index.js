@@ -1,26 +1,29 @@
+import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 
-const IDLE_TIMEOUT_MS = 60_000;
+// One worker thread, which starts on first use and exits when idle to release its memory. The heap
+// limits make V8 collect garbage early instead of growing.
+const threadPool = new Piscina({
+  minThreads: 0,
+  maxThreads: 1,
+  idleTimeout: 30_000,
+  resourceLimits: { maxYoungGenerationSizeMb: 2, maxOldGenerationSizeMb: 192 },
+});
 
-/**
- * Returns a function that runs the default export of `workerPath` on a worker thread. The thread
- * starts on first use and exits when idle, which releases its memory.
- */
-function createWorkerTask(workerPath) {
-  const threadPool = new Piscina({
-    filename: new URL(workerPath, import.meta.url).href,
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: IDLE_TIMEOUT_MS,
-    resourceLimits: { maxYoungGenerationSizeMb: 4 },
-  });
-  return async (input) => Buffer.from(await threadPool.run(input));
+// Previews enter the pool one at a time, so printing never waits behind those of a whole batch.
+const limitPreviews = pLimit(1);
+
+/** Runs the default export of `modulePath` on the worker thread. */
+async function runOnWorker(modulePath, input) {
+  const filename = new URL(modulePath, import.meta.url).href;
+  return Buffer.from(await threadPool.run(input, { filename }));
 }
 
-// Separate threads, so that printing never queues behind the previews of a batch.
+/** @param {{pdfs: Buffer[], paper: '4x6' | 'letter'}} input */
+export function composePdf(input) {
+  return runOnWorker('./composePdf.js', input);
+}
 
-/** @type {(input: {pdfs: Buffer[], paper: '4x6' | 'letter'}) => Promise<Buffer>} */
-export const composePdf = createWorkerTask('./composePdf.js');
-
-/** @type {(pdf: Buffer) => Promise<Buffer>} */
-export const renderPreview = createWorkerTask('./renderPreview.js');
+export function renderPreview(pdf) {
+  return limitPreviews(() => runOnWorker('./renderPreview.js', pdf));
+}
