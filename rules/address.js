@@ -6,7 +6,7 @@ import {
   normalizeForeignPostalCode,
 } from './countries.js';
 import { createRefinement, textField } from './fields.js';
-import { findPrintError, foldText } from './text.js';
+import { findPrintError, foldText, transliterateText } from './text.js';
 import {
   findMilitaryRegion,
   findUsRegion,
@@ -119,11 +119,15 @@ function findAddressErrors(address) {
   const { name, company, street1, street2, city, country, phone, email } = address;
   const isDomestic = country === 'US';
   return {
-    name: name || company ? findPrintError(name, MAX_LINE_LENGTH) : 'Enter a name or a company.',
+    name: transliterateText(name + company)
+      ? findPrintError(name, MAX_LINE_LENGTH)
+      : 'Enter a name or a company.',
     company: findPrintError(company, MAX_LINE_LENGTH),
-    street1: street1 ? findPrintError(street1, MAX_LINE_LENGTH) : 'Enter the street address.',
+    street1: transliterateText(street1)
+      ? findPrintError(street1, MAX_LINE_LENGTH)
+      : 'Enter the street address.',
     street2: findPrintError(street2, MAX_LINE_LENGTH),
-    city: city ? findPrintError(city, MAX_CITY_LENGTH) : 'Enter the city.',
+    city: transliterateText(city) ? findPrintError(city, MAX_CITY_LENGTH) : 'Enter the city.',
     region: isDomestic ? findUsRegionError(address) : findForeignRegionError(address),
     postal_code: isDomestic ? findZipCodeError(address) : findForeignPostalCodeError(address),
     country: !findCountryCode(country) && 'Choose a country.',

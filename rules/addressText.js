@@ -19,6 +19,11 @@ export function formatLocality({ city, region, postal_code, country }) {
   return [city, `${region} ${postal_code}`.trim(), countryName].filter(Boolean).join(', ');
 }
 
+/** "24 Beacon St, Boston, MA 02108" */
+export function formatLocation(address) {
+  return `${formatStreet(address)}, ${formatLocality(address)}`;
+}
+
 export function formatAddressLines(address) {
   return [address.name, address.company, formatStreet(address), formatLocality(address)].filter(
     Boolean,

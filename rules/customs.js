@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues.js';
 import sumBy from 'lodash/sumBy.js';
 import { z } from 'zod';
 import { findCountryCode } from './countries.js';
@@ -14,7 +15,7 @@ export const MAX_DESCRIPTION_LENGTH = 30;
 export const ITN_THRESHOLD_CENTS = 250_000;
 const MIN_DESCRIPTION_LENGTH = 3;
 const MAX_QUANTITY = 9999;
-const MAX_UNIT_VALUE_CENTS = 9_999_999;
+const MAX_LINE_VALUE_CENTS = 99_999_999;
 
 // USPS refuses these descriptions.
 const VAGUE_DESCRIPTIONS = ['none', 'not applicable', 'n/a', 'null', 'gift', 'merchandise'];
@@ -62,11 +63,11 @@ function findDescriptionError(description) {
   );
 }
 
-function findValueError(valueCents) {
+function findValueError({ value_cents: valueCents, quantity }) {
   if (!(valueCents > 0)) return 'Enter a value above $0.';
   if (!Number.isInteger(valueCents)) return 'Enter the value in whole cents.';
-  return valueCents > MAX_UNIT_VALUE_CENTS
-    ? `Enter up to ${formatCents(MAX_UNIT_VALUE_CENTS)}.`
+  return valueCents * quantity > MAX_LINE_VALUE_CENTS
+    ? `The value times the quantity can be at most ${formatCents(MAX_LINE_VALUE_CENTS)}.`
     : null;
 }
 
@@ -76,11 +77,28 @@ function findItemErrors(item) {
   return {
     description: findDescriptionError(item.description),
     quantity: !isQuantityValid && `Enter a quantity from 1 to ${MAX_QUANTITY}.`,
-    value_cents: findValueError(item.value_cents),
+    value_cents: findValueError(item),
     weight_oz: !(item.weight_oz > 0) && 'Enter the weight of one item.',
     hs_code: !/^\d{6,10}$/.test(item.hs_code) && 'An HS code is 6 to 10 digits.',
     origin_country: !findCountryCode(item.origin_country) && 'Choose where it was made.',
   };
+}
+
+function createAmountsShape(decimalSeparator) {
+  const parseValue = decimalSeparator
+    ? (text) => parseCents(text, { decimalSeparator })
+    : parseCount;
+  return {
+    quantity: createNumberField(parseCount),
+    value_cents: createNumberField(parseValue),
+    weight_oz: createNumberField((text) => parseOunces(text, { decimalSeparator })),
+  };
+}
+
+/** Reads the amounts of half-typed items for running totals. Unreadable text counts as blank. */
+export function createCustomsAmountsSchema({ decimalSeparator }) {
+  const shape = mapValues(createAmountsShape(decimalSeparator), (field) => field.catch(null));
+  return z.array(z.object(shape));
 }
 
 /**
@@ -89,15 +107,10 @@ function findItemErrors(item) {
  *   typed dollars. Without it, `value_cents` is a count of cents.
  */
 export function createCustomsSchema({ decimalSeparator } = {}) {
-  const parseValue = decimalSeparator
-    ? (text) => parseCents(text, { decimalSeparator })
-    : parseCount;
   const itemSchema = z
     .object({
       description: textField,
-      quantity: createNumberField(parseCount),
-      value_cents: createNumberField(parseValue),
-      weight_oz: createNumberField((text) => parseOunces(text, { decimalSeparator })),
+      ...createAmountsShape(decimalSeparator),
       // Tariff schedules print codes as 6109.10.0012.
       hs_code: textField.transform((code) => code.replace(/[. -]/g, '')),
       origin_country: textField.transform((country) => findCountryCode(country) ?? country),

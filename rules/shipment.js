@@ -4,11 +4,14 @@ import { createCustomsSchema, findCustomsErrors, requiresCustoms } from './custo
 import { createRefinement } from './fields.js';
 import { HAZMAT_CATEGORIES, isHazmatMailable, UNMAILABLE_MESSAGE } from './hazmat.js';
 import { createPackageShape, findPackageErrors, isFlatRate, normalizePackage } from './packages.js';
+import { MILITARY_REGIONS } from './usRegions.js';
 
 export const RATE_LIFETIME_MINUTES = 15;
 export const MAX_SHIP_DAYS_AHEAD = 7;
 export const SIGNATURE_OPTIONS = ['none', 'standard', 'adult'];
 const MAX_INSURANCE_CENTS = 500_000;
+const MAX_MILITARY_INSURANCE_CENTS = 50_000;
+const NO_SIGNATURE_REGIONS = [...MILITARY_REGIONS, 'FM', 'MH', 'PW'];
 
 const INSURANCE_MESSAGE = 'USPS insures up to $5,000.';
 export const insuranceCentsSchema = z
@@ -16,10 +19,8 @@ export const insuranceCentsSchema = z
   .min(0, INSURANCE_MESSAGE)
   .max(MAX_INSURANCE_CENTS, INSURANCE_MESSAGE);
 
-/** Takes parsed addresses. */
-export function findHazmatErrors({ from, to, package_type, hazmat_category }) {
+export function findHazmatErrors({ package_type, hazmat_category }, { needsCustoms }) {
   if (!hazmat_category) return {};
-  const needsCustoms = requiresCustoms({ from, to });
   if (!isHazmatMailable(hazmat_category, { needsCustoms })) {
     return { hazmat_category: UNMAILABLE_MESSAGE };
   }
@@ -41,13 +42,31 @@ function findShipmentCustomsErrors({ from, to, customs, weight_oz }) {
   return { 'customs.items': errors.items, 'customs.itn': errors.itn };
 }
 
+/** Takes a parsed recipient address. */
+export function supportsSignature({ country, region }) {
+  return country === 'US' && !NO_SIGNATURE_REGIONS.includes(region);
+}
+
+function findExtraServiceErrors({ to, signature, insurance_cents }) {
+  const isMilitary = to.country === 'US' && MILITARY_REGIONS.includes(to.region);
+  return {
+    signature:
+      signature !== 'none' &&
+      !supportsSignature(to) &&
+      'USPS doesn’t offer signature on delivery to this destination.',
+    insurance_cents:
+      isMilitary &&
+      insurance_cents > MAX_MILITARY_INSURANCE_CENTS &&
+      'USPS insures mail to military addresses up to $500.',
+  };
+}
+
 function findShipmentErrors(shipment) {
-  const isSignatureAbroad = shipment.signature !== 'none' && shipment.to.country !== 'US';
   return {
     ...findPackageErrors(shipment),
-    ...findHazmatErrors(shipment),
+    ...findHazmatErrors(shipment, { needsCustoms: requiresCustoms(shipment) }),
     ...findShipmentCustomsErrors(shipment),
-    signature: isSignatureAbroad && 'USPS offers signature on delivery only within the US.',
+    ...findExtraServiceErrors(shipment),
   };
 }
 

@@ -11,6 +11,7 @@ import { startWorker } from './worker.js';
 
 // A search for 500 pasted tracking links travels in the query string.
 const MAX_HEADER_BYTES = 128 * 1024;
+const CONNECTION_DRAIN_MS = 1000;
 
 /**
  * @typedef {object} Context What every route, job and sweep receives.
@@ -66,8 +67,12 @@ export function createApp({ pool, gateways, clock, settings, logger, extraRoutes
       const serverClosed = context.live.close();
       await worker?.stop();
       await context.tasks.waitUntilIdle();
+      // Replies still being written get a moment; a connection that sent no request never ends.
       httpServer.closeIdleConnections();
+      const timer = setTimeout(() => httpServer.closeAllConnections(), CONNECTION_DRAIN_MS);
       await serverClosed;
+      clearTimeout(timer);
+      await context.tasks.waitUntilIdle();
     },
   };
 }

@@ -106,6 +106,8 @@ export async function startStandIns(options) {
   );
 
   const httpServer = app.listen(port);
+  // An idle timeout can close a socket just as a busy client reuses it.
+  httpServer.keepAliveTimeout = 0;
   await once(httpServer, 'listening');
 
   return {

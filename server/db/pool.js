@@ -16,6 +16,8 @@ export function createPool({ databaseUrl, logger }) {
     max: MAX_CONNECTIONS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types,
+    // On large tables the planner's estimates trigger JIT, which costs more than our queries do.
+    options: '-c jit=off',
   });
   // An unhandled 'error' event would terminate the process when PostgreSQL restarts.
   const logConnectionError = (error) => logger.warn({ err: error }, 'database connection lost');

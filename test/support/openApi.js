@@ -31,6 +31,8 @@ export function loadOpenApi(relativePath, correctDocument) {
     new Ajv({ strict: false, validateSchema: false, unicodeRegExp: false, logger: false }),
   );
 
+  ajv.addSchema({ components: document.components }, 'openapi');
+
   function resolveReference(object) {
     return object?.$ref
       ? object.$ref
@@ -41,7 +43,9 @@ export function loadOpenApi(relativePath, correctDocument) {
   }
 
   function assertMatches(schema, value, description) {
-    const validate = ajv.compile({ allOf: [schema], components: document.components });
+    const validate = ajv.compile(
+      JSON.parse(JSON.stringify(schema).replaceAll('"#/', '"openapi#/')),
+    );
     assert.ok(validate(value), `${description}: ${JSON.stringify(validate.errors)}`);
   }
 

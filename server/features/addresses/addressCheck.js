@@ -13,11 +13,30 @@ function buildCacheKey(address) {
   return ['address', ...LOCATION_FIELDS.map((field) => toComparableText(address, field))];
 }
 
-/** True when an earlier check found the address deliverable. Never calls the carrier. */
+/** USPS drops a second line that it does not recognize, such as a marketplace routing code. */
+function restoreSecondLine(check, address) {
+  const { location } = check;
+  if (!location || location.street2 || !address.street2) return check;
+  const getLastWord = (text) => foldText(text).match(/\w+/g)?.at(-1);
+  const isMergedIntoStreet = getLastWord(location.street1) === getLastWord(address.street2);
+  return isMergedIntoStreet
+    ? check
+    : { ...check, location: { ...location, street2: address.street2 } };
+}
+
+function listChangedFields(address, location) {
+  return LOCATION_FIELDS.filter(
+    (field) => location && toComparableText(location, field) !== toComparableText(address, field),
+  );
+}
+
+/** True when an earlier check found the address deliverable as written. Never calls the carrier. */
 export async function isAddressVerified({ replyCache }, address) {
   if (address.country !== 'US') return false;
   const check = await replyCache.findReply(buildCacheKey(address));
-  return check?.outcome === 'deliverable';
+  return (
+    check?.outcome === 'deliverable' && listChangedFields(address, check.location).length === 0
+  );
 }
 
 /**
@@ -31,11 +50,9 @@ export async function checkAddress({ replyCache, gateways }, address) {
   const { outcome, location } = await replyCache.getReply({
     key: buildCacheKey(address),
     lifetimeMinutes: CHECK_LIFETIME_MINUTES,
-    fetchReply: () => gateways.usps.checkAddress(address),
+    fetchReply: async () => restoreSecondLine(await gateways.usps.checkAddress(address), address),
   });
-  const changedFields = LOCATION_FIELDS.filter(
-    (field) => location && toComparableText(location, field) !== toComparableText(address, field),
-  );
+  const changedFields = listChangedFields(address, location);
   if (changedFields.length === 0) return { outcome, ...uncorrected };
 
   const correction = addressSchema.safeParse({ ...address, ...location });
