@@ -71,7 +71,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['{server,dev,test,bench,scripts}/**', '*.config.js'],
+    files: ['{server,dev,test,bench,scripts}/**', '*.config.{js,cjs}'],
     languageOptions: { globals: globals.node },
     rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },

@@ -1,0 +1,22 @@
+import { Children } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACING } from '../constants/layout';
+
+/** Equal columns, which stack when a narrow screen or large text leaves less than `minWidth`. */
+export default function Columns({ minWidth = 120, children, ...props }) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.row} {...props}>
+      {Children.toArray(children).map((child) => (
+        <View key={child.key} style={[styles.column, { flexBasis: minWidth * fontScale }]}>
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  column: { flexGrow: 1, flexShrink: 1 },
+});

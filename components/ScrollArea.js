@@ -1,0 +1,43 @@
+import { useCallback, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { CARD_COLUMN, SPACING } from '../constants/layout';
+import { ScrollAreaContext } from '../contexts/scrollArea';
+
+// Leaves room for a field's frame and its error under the caret.
+const FOCUSED_FIELD_MARGIN = 56;
+
+/** A scrolling column that keeps the focused field above the keyboard and a `footerHeight` bar. */
+export default function ScrollArea({ footerHeight = 0, refreshControl, children }) {
+  const scrollViewRef = useRef(null);
+  const contentRef = useRef(null);
+  const isMotionReduced = useReducedMotion();
+
+  const scrollToView = useCallback(
+    (view) => {
+      view?.measureLayout(contentRef.current, (left, top) => {
+        scrollViewRef.current?.scrollTo({ y: top - SPACING.sm, animated: !isMotionReduced });
+      });
+    },
+    [isMotionReduced],
+  );
+
+  return (
+    <KeyboardAwareScrollView
+      ref={scrollViewRef}
+      bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.container}
+    >
+      <View ref={contentRef} collapsable={false} style={CARD_COLUMN}>
+        <ScrollAreaContext value={scrollToView}>{children}</ScrollAreaContext>
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+});
