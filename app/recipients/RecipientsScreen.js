@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import RecipientSearch from '../../components/address/RecipientSearch';
+import Button from '../../components/Button';
+import Screen from '../../components/Screen';
+import { CARD_COLUMN, SPACING } from '../../constants/layout';
+import { useIsOnline } from '../../stores/connection';
+
+export default function RecipientsScreen({ navigation }) {
+  const { t } = useTranslation('address');
+  const isOnline = useIsOnline();
+  const footer = (
+    <Button
+      icon="plus"
+      label={t('recipients.add')}
+      disabled={!isOnline}
+      onPress={() => navigation.navigate('Recipient')}
+    />
+  );
+  return (
+    <Screen title={t('recipients.title')} scrolls={false} footer={footer}>
+      <View style={styles.content}>
+        <RecipientSearch onPick={({ id }) => navigation.navigate('Recipient', { id })} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...CARD_COLUMN, flex: 1, gap: SPACING.sm, paddingBottom: 0 },
+});

@@ -1,0 +1,88 @@
+import * as Haptics from 'expo-haptics';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Platform } from 'react-native';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import LoadingState from '../../components/LoadingState';
+import Screen from '../../components/Screen';
+import { useCompletedCount, usePurchaseResult } from '../../hooks/purchases';
+import { translateMessage } from '../../locales';
+import { removeDraft } from '../../stores/drafts';
+import { getPurchaseAttempt, setPurchaseAttempt } from '../../stores/purchaseAttempt';
+import RedirectHome from '../navigation/RedirectHome';
+
+function PurchaseProgress({ attempt, onLeave }) {
+  const { t } = useTranslation('ship', { keyPrefix: 'purchasing' });
+  const completedCount = useCompletedCount(attempt);
+  const count = attempt.request.rate_ids.length;
+
+  // Android's back button would return to a Pay button while this payment is still running.
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <LoadingState
+      title={attempt.isBatch ? t('workingBatch', { completedCount, count }) : t('working')}
+      message={t('message')}
+      slowMessage={t('slow')}
+      slowAction={<Button compact variant="tinted" label={t('leave')} onPress={onLeave} />}
+    />
+  );
+}
+
+function PurchaseStatus({ attempt, navigation }) {
+  const { t } = useTranslation('ship', { keyPrefix: 'purchasing' });
+  const { purchase, isSettled } = usePurchaseResult(attempt);
+  const hasSucceeded = purchase?.status === 'succeeded';
+
+  useEffect(() => {
+    if (!isSettled) return;
+    setPurchaseAttempt(null);
+    if (!hasSucceeded) return;
+    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+    const resultRoute = attempt.isBatch
+      ? { name: 'BatchResult', params: { id: purchase.id } }
+      : { name: 'LabelReady', params: { id: attempt.labelId ?? purchase.labels[0].id } };
+    const [homeRoute] = navigation.getState().routes;
+    navigation.reset({ index: 1, routes: [homeRoute, resultRoute] });
+    removeDraft(attempt.draftId);
+  }, [isSettled, hasSucceeded, purchase, attempt, navigation]);
+
+  function leaveToLabels() {
+    // Once the label is listed, a leftover draft would invite buying it twice.
+    if (purchase?.labels.length > 0) {
+      setPurchaseAttempt(null);
+      removeDraft(attempt.draftId);
+    }
+    navigation.popTo('Home', { screen: 'LabelsTab' });
+  }
+
+  if (!isSettled || hasSucceeded)
+    return <PurchaseProgress attempt={attempt} onLeave={leaveToLabels} />;
+  return (
+    <EmptyState
+      icon="x-circle"
+      tone="danger"
+      title={t('failedTitle')}
+      message={purchase ? translateMessage(purchase.failure.message) : t('notStarted')}
+    >
+      <Button label={t('goBack')} onPress={() => navigation.goBack()} />
+    </EmptyState>
+  );
+}
+
+export default function PurchasingScreen({ navigation }) {
+  const { t } = useTranslation('ship');
+  const [attempt] = useState(getPurchaseAttempt);
+  if (!attempt) return <RedirectHome />;
+  return (
+    <Screen hideBack title={t('purchasing.title')}>
+      <PurchaseStatus attempt={attempt} navigation={navigation} />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSignOut } from '../../hooks/account';
+import ConfirmSheet from '../ConfirmSheet';
+import ListRow from '../ListRow';
+
+export default function SignOutRow() {
+  const { t } = useTranslation('account', { keyPrefix: 'signOut' });
+  const signOut = useSignOut();
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="log-out"
+        tone="neutral"
+        title={t('title')}
+        trailing={null}
+        onPress={() => setIsAsking(true)}
+      />
+      <ConfirmSheet
+        visible={isAsking}
+        title={t('confirmTitle')}
+        message={t('message')}
+        confirmLabel={t('title')}
+        busy={signOut.isPending}
+        onConfirm={signOut.mutate}
+        onClose={() => setIsAsking(false)}
+      />
+    </>
+  );
+}
