@@ -1,0 +1,1 @@
+export { exportDevWebApp as default } from '../../support/webApp.js';
