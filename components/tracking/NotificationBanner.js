@@ -2,35 +2,35 @@ import unionBy from 'lodash/unionBy';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, SPACING } from '../../constants/layout';
 import { useServices } from '../../contexts/services';
 import { useTheme } from '../../contexts/theme';
 import { openLink } from '../../stores/pendingLink';
-import Card from '../Card';
+import AppText from '../AppText';
+import Icon from '../Icon';
 import IconButton from '../IconButton';
-import ListRow from '../ListRow';
+import Touchable from '../Touchable';
 
 /**
- * Shows notifications one at a time where the system has no banner. Each stays until it is opened
- * or closed, because no notification center keeps a copy.
+ * Shows notifications, newest first, where the system has no banner. Each stays until it is opened
+ * or dismissed, because no notification center keeps a copy, so the strip covers no other control.
  */
 export default function NotificationBanner() {
   const { t } = useTranslation('tracking');
   const { push } = useServices();
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const [queue, setQueue] = useState([]);
-  const [notification] = queue;
+  const [notifications, setNotifications] = useState([]);
+  const [notification] = notifications;
 
   useEffect(() => {
-    return push.onNotification((received) =>
-      setQueue((queued) => unionBy(queued, [received], 'id')),
-    );
+    // A notification replaces any earlier one about the same label or order.
+    return push.onNotification((received) => {
+      setNotifications((earlier) => unionBy([received], earlier, 'path'));
+    });
   }, [push]);
 
   function dismissNotification() {
-    setQueue((queued) => queued.slice(1));
+    setNotifications((current) => current.filter(({ id }) => id !== notification.id));
   }
 
   function openNotification() {
@@ -40,38 +40,43 @@ export default function NotificationBanner() {
 
   if (!notification) return null;
   return (
-    <View role="alert" style={[styles.overlay, { top: insets.top + SPACING.sm }]}>
-      <Card style={[styles.card, { borderColor: colors.accent }]}>
-        <ListRow
-          icon="bell"
-          title={notification.title}
-          subtitle={notification.body}
-          trailing={null}
-          style={styles.message}
-          onPress={openNotification}
-        />
+    <View role="alert" style={{ backgroundColor: colors.gradientEnd }}>
+      <View style={styles.row}>
+        <Touchable style={styles.message} onPress={openNotification}>
+          <Icon name="bell" color="onGradient" />
+          <View style={styles.text}>
+            <AppText variant="strong" color="onGradient">
+              {notification.title}
+            </AppText>
+            <AppText variant="caption" color="onGradient">
+              {notification.body}
+            </AppText>
+          </View>
+        </Touchable>
         <IconButton
           icon="x"
           label={t('dismiss')}
-          color="secondaryText"
+          color="onGradient"
           onPress={dismissNotification}
         />
-      </Card>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', left: SPACING.sm, right: SPACING.sm },
-  card: {
+  row: {
     ...CONTENT_COLUMN,
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: 0,
-    paddingVertical: SPACING.xs,
-    paddingLeft: SPACING.md,
+    paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
-    borderWidth: 1,
   },
-  message: { flex: 1 },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1 },
 });

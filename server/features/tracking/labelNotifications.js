@@ -29,7 +29,8 @@ const MESSAGES = {
 
 async function describeRecipient(transaction, label) {
   const recipient = await findRecipient(transaction, label.shipment_id);
-  return `${formatAddressee(recipient)} in ${formatDestination(recipient)}`;
+  // The destination is empty once a marketplace buyer's address has been erased.
+  return [formatAddressee(recipient), formatDestination(recipient)].filter(Boolean).join(' in ');
 }
 
 function enqueueLabelNotification(transaction, label, { topic, title, body }) {
