@@ -1,3 +1,5 @@
+import groupBy from 'lodash/groupBy.js';
+import sumBy from 'lodash/sumBy.js';
 import truncate from 'lodash/truncate.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { z } from 'zod';
@@ -27,6 +29,18 @@ export const batchQuoteSchema = z.object({
     .max(MAX_BATCH_SIZE, `A batch holds up to ${MAX_BATCH_SIZE} orders.`)
     .refine((rows) => uniqBy(rows, 'order_id').length === rows.length, 'Select each order once.'),
 });
+
+/** The commercial price per service, and the plan discount on all `rates` together. */
+export function summarizeBatchCosts(rates) {
+  return {
+    services: Object.entries(groupBy(rates, 'service')).map(([service, serviceRates]) => ({
+      service,
+      labelCount: serviceRates.length,
+      listAmountCents: sumBy(serviceRates, 'list_amount_cents'),
+    })),
+    discountCents: sumBy(rates, 'discount_cents'),
+  };
+}
 
 /** Cuts a listing's title to the length and characters that USPS accepts on a customs form. */
 export function buildCustomsDescription(title) {

@@ -1,0 +1,30 @@
+import { formatAddressee } from '@parcelwren/rules/addressText';
+import { i18n } from '../locales';
+
+const SHIP_BY_FORMAT = new Intl.DateTimeFormat('en-US', {
+  weekday: 'short',
+  month: 'short',
+  day: 'numeric',
+});
+
+/** "Fri, Jan 15", in the device's time zone. */
+export function formatShipByDate(deadline) {
+  return SHIP_BY_FORMAT.format(deadline);
+}
+
+/** An order has no address once its buyer has deleted their eBay account. */
+export function formatBuyer({ buyer_address }) {
+  return buyer_address ? formatAddressee(buyer_address) : i18n.t('orders:order.deletedBuyer');
+}
+
+/** "2 × Cotton T-shirt (Medium)" */
+function formatOrderItem({ quantity, title, variation }) {
+  return i18n.t('orders:order.item', {
+    quantity,
+    title: variation ? `${title} (${variation})` : title,
+  });
+}
+
+export function formatOrderItems(items) {
+  return items.map(formatOrderItem).join(', ');
+}
