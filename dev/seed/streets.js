@@ -22,7 +22,11 @@ function toAddressRecord({ address1, address2, city, state, postalCode }) {
   };
 }
 
-/** Loads about 3,200 real, public-domain addresses from the rrad package into the street index. */
+/** About 3,200 real, public-domain addresses from the rrad package. */
+export function listSeedRecords() {
+  return rrad.addresses.map(toAddressRecord);
+}
+
 export function seedStreets(pool) {
-  return importRecords(pool, rrad.addresses.map(toAddressRecord));
+  return importRecords(pool, listSeedRecords());
 }

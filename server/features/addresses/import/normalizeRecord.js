@@ -20,6 +20,8 @@ import { getCanonicalSpelling, splitWords } from '../suggestions/vocabulary.js';
 // The longest address line that fits a USPS label.
 const MAX_LINE_LENGTH = 50;
 const MAX_ZIP_CODE_RADIUS_KM = 1000;
+// "12.5" is in use as a house number; "1.568" and "1 568" are ambiguous.
+const HOUSE_NUMBER = /^(?!\d+ \d+$)[A-Z\d][A-Z\d /-]*(\.\d)?$/;
 const PLACEHOLDER = /^(unincorporated|not stated|unknown|none|<?null>?|#?n\/a|nan?|-+)$/i;
 
 function cleanText(text = '') {
@@ -108,7 +110,7 @@ export function normalizeNumberAndUnit(record) {
   const houseNumber = normalizeHouseNumber(removeNumberFormat(record.number));
   const numberKey = getNumberKey(houseNumber);
   if (numberKey === 0) return { skipReason: 'no house number' };
-  if (houseNumber.length > MAX_HOUSE_NUMBER_LENGTH || !/^[A-Z\d][A-Z\d ./-]*$/.test(houseNumber)) {
+  if (houseNumber.length > MAX_HOUSE_NUMBER_LENGTH || !HOUSE_NUMBER.test(houseNumber)) {
     return { skipReason: 'invalid house number' };
   }
   const hasUnit = record.unit && !findPrintError(record.unit, MAX_LINE_LENGTH);

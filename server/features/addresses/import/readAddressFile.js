@@ -3,6 +3,7 @@ import { PassThrough, pipeline } from 'node:stream';
 import { parse as createCsvParser } from 'csv-parse';
 import gunzipMaybe from 'gunzip-maybe';
 import mapKeys from 'lodash/mapKeys.js';
+import maxBy from 'lodash/maxBy.js';
 import memoize from 'lodash/memoize.js';
 import minBy from 'lodash/minBy.js';
 import noop from 'lodash/noop.js';
@@ -20,9 +21,10 @@ const MAX_ROW_LENGTH = 1024 * 1024;
 // The layout must be evident within this many rows, which leaves room for a title above a header.
 const MAX_LEADING_ROW_COUNT = 20;
 
+const DELIMITERS = [',', ';', '\t', '|'];
 const CSV_OPTIONS = {
   bom: true,
-  delimiter_auto: true,
+  ltrim: true,
   max_record_size: MAX_ROW_LENGTH,
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
@@ -47,8 +49,11 @@ async function readHeader(rowIterator) {
   throw new UnknownLayoutError(minBy(leadingRows, countMissingColumns) ?? []);
 }
 
-async function* readCsvRecords(chunks) {
-  const rowIterator = connectStreams(chunks, createCsvParser(CSV_OPTIONS))[Symbol.asyncIterator]();
+async function* readCsvRecords(chunks, sampleText) {
+  // The delimiter_auto option of csv-parse 7.0 throws on quoted and on non-ASCII text.
+  const delimiter = maxBy(DELIMITERS, (character) => sampleText.split(character).length);
+  const rows = connectStreams(chunks, createCsvParser({ ...CSV_OPTIONS, delimiter }));
+  const rowIterator = rows[Symbol.asyncIterator]();
   const header = await readHeader(rowIterator);
   const layout = findLayout(header);
   const getColumnIndex = memoize((name) => header.map(getColumnKey).indexOf(getColumnKey(name)));
@@ -61,11 +66,16 @@ async function* readCsvRecords(chunks) {
   }
 }
 
+function normalizeKeys(object) {
+  return mapKeys(object, (_, name) => name.toLowerCase());
+}
+
 function parseFeature(line) {
   try {
-    const { properties, geometry } = JSON.parse(line);
+    // GDAL writes one feature a line, each followed by a comma.
+    const { properties, geometry } = normalizeKeys(JSON.parse(line.replace(/,$/, '')));
     const [lon, lat] = geometry?.coordinates ?? [];
-    return { lon, lat, ...mapKeys(properties, (_, name) => getColumnKey(name)) };
+    return { lon, lat, ...normalizeKeys(properties) };
   } catch {
     return null;
   }
@@ -110,10 +120,13 @@ export async function* readAddressFile(filePath) {
   const content = connectStreams(createReadStream(filePath), gunzipMaybe(), new PassThrough());
   try {
     const chunkIterator = content[Symbol.asyncIterator]();
-    const { value: firstChunk = '' } = await chunkIterator.next();
+    const { value: firstChunk, done } = await chunkIterator.next();
+    if (done) throw new Error('The file is empty.');
     const chunks = prependChunk(firstChunk, chunkIterator);
-    const isGeoJson = firstChunk.toString().trimStart().startsWith('{');
-    yield* isGeoJson ? readGeoJsonRecords(chunks) : readCsvRecords(chunks);
+    const sampleText = firstChunk.toString().trimStart();
+    yield* sampleText.startsWith('{')
+      ? readGeoJsonRecords(chunks)
+      : readCsvRecords(chunks, sampleText);
   } finally {
     content.destroy();
   }

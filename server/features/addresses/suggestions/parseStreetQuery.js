@@ -22,6 +22,7 @@ const POST_OFFICE_BOX = /^(p\.? ?o\.? ?|post office )box\b/;
  * @property {string} houseNumber Empty when none is typed.
  * @property {string[]} terms The words of the street, then of any city, state and ZIP Code.
  * @property {string} unit Empty when none is typed.
+ * @property {boolean} [dropsTerm] True when a typed word is left out.
  */
 
 function parseTermsAndUnit(text) {
@@ -44,13 +45,26 @@ function interpretLetterAsNumberSuffix({ houseNumber, terms: [letter, ...terms],
   return isSuffix ? { houseNumber: houseNumber + letter.toUpperCase(), terms, unit } : null;
 }
 
+function endsStreet(term) {
+  return isCommonSuffix(term) || isDirection(term);
+}
+
 /** "12 Main St 4B" may mean unit 4B. */
 function interpretNumberAsUnit({ houseNumber, terms, unit }) {
   const unitIndex = terms.findIndex(
-    (term, index) => /^\d{1,4}[a-z]?$/.test(term) && terms.slice(1, index).some(isCommonSuffix),
+    (term, index) => /^\d{1,4}[a-z]?$/.test(term) && index >= 2 && endsStreet(terms[index - 1]),
   );
   if (unit || unitIndex === -1) return null;
   return { houseNumber, terms: terms.toSpliced(unitIndex, 1), unit: formatUnit(terms[unitIndex]) };
+}
+
+/** "12 Main St Ap" may be the start of a unit. */
+function interpretTermAsUnfinishedUnit({ terms, ...query }) {
+  const startsUnit =
+    terms.length >= 3 &&
+    endsStreet(terms.at(-2)) &&
+    UNIT_DESIGNATORS.some((designator) => designator.startsWith(terms.at(-1)));
+  return startsUnit ? { ...query, terms: terms.slice(0, -1), dropsTerm: true } : null;
 }
 
 /** @returns {StreetQuery[]} The interpretations of `text`, the most likely first. */
@@ -71,6 +85,7 @@ export function parseStreetQuery(text) {
     query,
     interpretLetterAsNumberSuffix(query),
     interpretNumberAsUnit(query),
+    interpretTermAsUnfinishedUnit(query),
     mayBeStreetName && numberlessQuery,
   ].filter(Boolean);
 }

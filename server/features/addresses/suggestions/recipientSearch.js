@@ -3,11 +3,11 @@ import { analyzeStreetName, buildAreaTokens, buildTextTokens } from './addressTo
 import { computeMatchCost, TYPO_COST } from './matchCost.js';
 import { ROUTE_DESIGNATORS, ROUTE_NAME_KEY } from './numberedRoutes.js';
 import { listRecipientCandidates } from './recipientSearchQueries.js';
-import { listTermKeys } from './searchKeys.js';
+import { ALPHABET, listTermKeys } from './searchKeys.js';
 import { listSpellings, splitWords } from './vocabulary.js';
 
 // Later terms may be a city or state, which the recipient indexes do not hold.
-const INDEXED_TERM_COUNT = 2;
+const REQUIRED_TERM_COUNT = 2;
 // Allows two typos.
 const MAX_MATCH_COST = 2.5 * TYPO_COST;
 
@@ -20,9 +20,19 @@ function buildTermQuery(term, options) {
   return `(${[...prefixes.map((prefix) => `${prefix}:*`), ...spellings].join('|')})`;
 }
 
-/** Terms hold only letters and digits, so they need no escaping in a tsquery. */
-function buildTextSearchQuery(terms, options) {
-  return terms.map((term) => buildTermQuery(term, options)).join('&') || null;
+/** A number that another term follows is complete: "12 Elm" finds 12 and 12A, but not 120. */
+function buildCompleteNumberQuery(number) {
+  const suffixedNumbers = [...ALPHABET].map((letter) => `${number}${letter}:*`);
+  return `(${[...listSpellings(number), ...suffixedNumbers].join('|')})`;
+}
+
+/** One tsquery per term. Terms hold only letters and digits, so they need no escaping. */
+function buildTermQueries(terms, options) {
+  return terms.map((term, index) =>
+    /^\d+$/.test(term) && index < terms.length - 1
+      ? buildCompleteNumberQuery(term)
+      : buildTermQuery(term, options),
+  );
 }
 
 function buildStreetTokens({ street1, region }) {
@@ -51,13 +61,11 @@ function buildRecipientTokens(address) {
 }
 
 async function fetchMatches(database, { userId, terms }, options) {
+  const termQueries = buildTermQueries(terms.slice(0, REQUIRED_TERM_COUNT + 1), options);
   const candidates = await listRecipientCandidates(database, {
     userId,
-    requiredQuery: buildTextSearchQuery(terms.slice(0, INDEXED_TERM_COUNT), options),
-    preferredQuery: buildTextSearchQuery(
-      terms.slice(INDEXED_TERM_COUNT, INDEXED_TERM_COUNT + 1),
-      options,
-    ),
+    requiredQuery: termQueries.slice(0, REQUIRED_TERM_COUNT).join('&'),
+    preferredQuery: termQueries[REQUIRED_TERM_COUNT] ?? null,
   });
   return candidates
     .map(({ source, ...address }) => {

@@ -84,7 +84,6 @@ function listTypedPostalCodes([, ...terms], region) {
 
 /** The ZIP Codes to search in full when a query matches too much to scan the whole country. */
 export function listLocalPostalCodes({ terms, area, proximity }) {
-  if (area.postalCode.length === 5) return [area.postalCode];
   return uniq([
     ...proximity.postalCodes,
     ...listCityPlaces(area.cityTerms, area.region).map((place) => place.postal_code),

@@ -18,7 +18,7 @@ import {
   SPELLING_GROUPS,
 } from './vocabulary.js';
 
-const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
+export const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 const LIKE_WILDCARD = '_';
 // Only the start of a term is edited; a later typo leaves that prefix intact. Each further
 // letter would add 52 index lookups or 4 LIKE patterns.
@@ -59,6 +59,10 @@ export function listTermKeys(term, { allowTypos }) {
     prefixes: listPrefixEdits(term.slice(0, EDITED_KEY_LENGTH), ALPHABET),
     words: [...words, ...listLeadingParts(term).map(getCanonicalSpelling)],
   };
+}
+
+export function mayStartDirection(term) {
+  return DIRECTIONS.some((direction) => direction.startsWith(term));
 }
 
 function isAbbreviatedDirection(term) {

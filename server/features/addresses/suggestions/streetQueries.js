@@ -1,120 +1,134 @@
-import { queryRows } from '../../../db/queries.js';
+// Planning these statements takes several times longer than running them, so they are prepared, and
+// written to have only one plan:
+// - Each parameter is read through a subquery, which hides its value from the planner. PostgreSQL
+//   then keeps the generic plan instead of planning for each keystroke.
+// - `offset 0` stops a lateral subquery from being flattened, so it stays an index lookup.
+import range from 'lodash/range.js';
+import { queryRow, queryRows } from '../../../db/queries.js';
+import { getNumberKey } from './houseNumbers.js';
 import { KILOMETERS_PER_DEGREE } from './postalCodes.js';
 
-const MAX_CANDIDATE_COUNT = 40;
+const MAX_CANDIDATE_COUNT = 30;
 const MAX_UNIT_COUNT = 200;
+// A prepared statement needs a fixed number of conditions. Ranking checks any further terms.
+const FILTERED_TERM_COUNT = 6;
 
-// In the SQL below, `offset 0` keeps the planner from flattening a lateral subquery, so each one
-// stays an index lookup whatever the table statistics say.
+/**
+ * @typedef {object} CandidateFilter
+ * @property {string} houseNumber Empty to find streets, whose `house_number` is then null.
+ * @property {{required: string[][], preferred: string[]}} patterns See `buildSearchPatterns`.
+ * @property {import('./searchAreas.js').Area} area
+ * @property {import('./searchAreas.js').Proximity['origins']} origins
+ */
 
-function buildAddressSource({ keyRanges, numberKey, scanLimit, postalCodes }) {
-  return `
-    with scanned as materialized (
-      select numbers.* from ${keyRanges}, lateral (
-        select street_id, house_number from street_numbers
-        where number_key = ${numberKey} and name_key >= lower_bound and name_key < upper_bound
-        offset 0) numbers
-      limit ${scanLimit})
-    select street.*, house_number
-    from scanned, lateral (select * from streets where id = street_id offset 0) street
-    union all
-    select streets.*, house_number from streets, lateral (
-      select house_number from street_numbers
-      where number_key = ${numberKey} and name_key = streets.name_key and street_id = streets.id
-      offset 0) numbers
-    where postal_code = any(${postalCodes}) and (select count(*) from scanned) = ${scanLimit}`;
-}
-
-function buildStreetSource({ keyRanges, scanLimit, postalCodes }) {
-  return `
-    with scanned as materialized (
-      select street.* from ${keyRanges}, lateral (
-        select * from streets where name_key >= lower_bound and name_key < upper_bound
-        order by name_key limit ${scanLimit}) street
-      limit ${scanLimit})
-    select *, null as house_number from scanned
-    union all
-    select *, null from streets
-    where postal_code = any(${postalCodes}) and (select count(*) from scanned) = ${scanLimit}`;
-}
-
-function buildKeyRanges({ words, prefixes }, bindValue) {
-  // In "C" collation a space sorts before, and a tilde after, every character of a key.
-  const upperBounds = [...words.map((word) => `${word} `), ...prefixes.map((text) => `${text}~`)];
-  return `unnest(${bindValue([...words, ...prefixes])}::text[], ${bindValue(upperBounds)}::text[])
-    as key_range(lower_bound, upper_bound)`;
+function createParameters() {
+  const values = [];
+  function bindValue(value, type) {
+    values.push(value);
+    return `(select $${values.length}::${type})::${type}`;
+  }
+  return { values, bindValue };
 }
 
 /** The same approximation as `computeDistanceKm`, to the nearest origin. Null without origins. */
-function buildDistance(origins, bindValue) {
-  const bindColumn = (name) => `${bindValue(origins.map((origin) => origin[name]))}::float8[]`;
+function buildDistanceSql(origins, bindValue) {
+  const bindColumn = (name) =>
+    bindValue(
+      origins.map((origin) => origin[name]),
+      'float8[]',
+    );
   return `(
     select min(offset_km + ${KILOMETERS_PER_DEGREE} * (point(0, 0) <-> point(
-      candidate.latitude - origin.latitude,
-      (candidate.longitude - origin.longitude) * cosd(origin.latitude))))
+      source.latitude - origin.latitude,
+      (source.longitude - origin.longitude) * cosd(origin.latitude))))
     from unnest(${bindColumn('latitude')}, ${bindColumn('longitude')}, ${bindColumn('offsetKm')})
       as origin(latitude, longitude, offset_km))`;
 }
 
-/**
- * Scans up to `scanLimit` index entries for `nameKeys`. If the scan reaches that limit, the
- * streets of `postalCodes` are searched as well. Filters and nearness apply before the candidates
- * are capped.
- *
- * @param {object} search
- * @param {number | null} search.numberKey Null finds streets, whose `house_number` is null.
- * @param {import('./searchKeys.js').SearchKeys} search.nameKeys
- * @param {{required: string[][], preferred: string[]}} search.patterns
- * @param {import('./searchAreas.js').Area} search.area
- */
-export function listCandidates(database, search) {
-  const { numberKey, nameKeys, scanLimit, postalCodes, patterns, area, origins } = search;
-  const values = [];
-  function bindValue(value) {
-    values.push(value);
-    return `$${values.length}`;
-  }
-
-  const scan = {
-    keyRanges: buildKeyRanges(nameKeys, bindValue),
-    scanLimit: bindValue(scanLimit),
-    postalCodes: bindValue(postalCodes),
-  };
-  const source =
-    numberKey === null
-      ? buildStreetSource(scan)
-      : buildAddressSource({ ...scan, numberKey: bindValue(numberKey) });
-  const conditions = [
-    `starts_with(region, ${bindValue(area.region)})`,
-    `starts_with(postal_code, ${bindValue(area.postalCode)})`,
-    ...patterns.required.map((alternatives) => `search_text like any(${bindValue(alternatives)})`),
-  ];
-  const scores = patterns.preferred.map(
-    (pattern) => `(search_text like ${bindValue(pattern)})::int`,
+/** A JSON array of the best rows of `source`. Filters and nearness apply before the cap. */
+function buildCandidatesSql({ houseNumber, patterns, area, origins }, bindValue) {
+  const termConditions = range(FILTERED_TERM_COUNT).map(
+    (index) => `search_text like any(${bindValue(patterns.required[index] ?? ['%'], 'text[]')})`,
   );
-  return queryRows(
-    database,
-    `select id, name, city, other_cities, region, postal_code, house_number,
-       ${buildDistance(origins, bindValue)} as distance_km
-     from (${source}) candidate
-     where ${conditions.join(' and ')}
-     order by ${scores.join(' + ')} desc, distance_km, length(name), id
-     limit ${MAX_CANDIDATE_COUNT}`,
-    values,
-  );
+  return `(
+    select coalesce(json_agg(candidate), '[]') from (
+      select *, exists (
+        select from street_units
+        where street_id = best.id and house_number = best.house_number offset 0) as has_units
+      from (
+        select id, name, city, other_cities, region, postal_code, house_number,
+          ${buildDistanceSql(origins, bindValue)} as distance_km
+        from source
+        where ${termConditions.join(' and ')}
+          and starts_with(region, ${bindValue(area.region, 'text')})
+          and starts_with(postal_code, ${bindValue(area.postalCode, 'text')})
+        order by
+          (select count(*) from unnest(${bindValue(patterns.preferred, 'text[]')}) pattern
+           where search_text like pattern) desc,
+          house_number = ${bindValue(houseNumber, 'text')} desc, distance_km, length(name), id
+        limit ${MAX_CANDIDATE_COUNT}) best) candidate)`;
 }
 
-/** Returns the units of each `{streetId, houseNumber}`, in the order of `buildings`. */
-export async function listBuildingUnits(database, buildings) {
+function buildKeyRangesSql({ words, prefixes }, bindValue) {
+  // In "C" collation a space sorts before, and a tilde after, every character of a key.
+  const upperBounds = [...words.map((word) => `${word} `), ...prefixes.map((text) => `${text}~`)];
+  return `unnest(${bindValue([...words, ...prefixes], 'text[]')}, ${bindValue(upperBounds, 'text[]')})
+    as key_range(lower_bound, upper_bound)`;
+}
+
+/**
+ * Searches the whole country, reading at most `scanLimit` rows whose key is among `nameKeys`.
+ *
+ * @param {CandidateFilter} filter
+ * @returns {Promise<{candidates: object[], scanned_count: number}>}
+ */
+export function scanCandidates(database, filter, { nameKeys, scanLimit }) {
+  const { values, bindValue } = createParameters();
+  const keyCondition = 'name_key >= lower_bound and name_key < upper_bound';
+  const rowsSql = filter.houseNumber
+    ? `select street.*, house_number from (
+         select street_id, house_number from street_numbers
+         where number_key = ${bindValue(getNumberKey(filter.houseNumber), 'integer')}
+           and ${keyCondition}) numbers,
+       lateral (select * from streets where id = street_id offset 0) street`
+    : `select *, null::text as house_number from streets where ${keyCondition} order by name_key`;
+  const text = `
+    with source as materialized (
+      select found.* from ${buildKeyRangesSql(nameKeys, bindValue)}, lateral (${rowsSql} offset 0) found
+      limit ${bindValue(scanLimit, 'integer')})
+    select ${buildCandidatesSql(filter, bindValue)} as candidates,
+      (select count(*) from source) as scanned_count`;
+  const name = filter.houseNumber ? 'scan addresses' : 'scan streets';
+  return queryRow(database, { name, text }, values);
+}
+
+/**
+ * Searches every street of `postalCodes`.
+ *
+ * @param {CandidateFilter} filter
+ */
+export async function listLocalCandidates(database, filter, postalCodes) {
+  const { values, bindValue } = createParameters();
+  const numbersSql = filter.houseNumber
+    ? `select house_number from street_numbers
+       where number_key = ${bindValue(getNumberKey(filter.houseNumber), 'integer')}
+         and name_key = streets.name_key and street_id = streets.id offset 0`
+    : 'select null::text as house_number';
+  const text = `
+    with source as (
+      select * from streets, lateral (${numbersSql}) numbers
+      where postal_code = any(${bindValue(postalCodes, 'text[]')}))
+    select ${buildCandidatesSql(filter, bindValue)} as candidates`;
+  const name = filter.houseNumber ? 'list local addresses' : 'list local streets';
+  const { candidates } = await queryRow(database, { name, text }, values);
+  return candidates;
+}
+
+export async function listUnits(database, { streetId, houseNumber }) {
   const rows = await queryRows(
     database,
-    `select array(
-       select unit from street_units
-       where street_id = building.street_id and house_number = building.house_number
-       order by unit_key limit ${MAX_UNIT_COUNT}) as units
-     from unnest($1::integer[], $2::text[]) with ordinality as building(street_id, house_number)
-     order by ordinality`,
-    [buildings.map(({ streetId }) => streetId), buildings.map(({ houseNumber }) => houseNumber)],
+    'select unit from street_units where street_id = $1 and house_number = $2 order by unit_key limit $3',
+    [streetId, houseNumber, MAX_UNIT_COUNT],
   );
-  return rows.map((row) => row.units);
+  return rows.map((row) => row.unit);
 }

@@ -8,6 +8,8 @@ import { computeCityCost } from './searchAreas.js';
 const LONGER_NUMBER_COST = 1.5;
 // "12B" was typed and the index has only 12 or 12A:
 const UNKNOWN_SUFFIX_COST = 2;
+// Above a city's first letter: the "b" of "9 Elm St B" more likely starts Boston than Bldg.
+const DROPPED_TERM_COST = 2.5;
 // Above TYPO_COST: a known address with a typo is more likely than an address that no source has.
 const UNKNOWN_NUMBER_COST = 4;
 // Just below UNKNOWN_NUMBER_COST, so that beside a known address, an unknown number is offered
@@ -47,13 +49,17 @@ export function matchCandidate(street, { query, area }) {
       ...areaTokens,
     ]),
   );
-  const { houseNumber, cost } = matchHouseNumber(query.houseNumber, street.house_number);
+  const droppedTermCost = query.dropsTerm ? DROPPED_TERM_COST : 0;
+  const { houseNumber, cost: numberCost } = matchHouseNumber(
+    query.houseNumber,
+    street.house_number,
+  );
   const canonicalWords = streetTokens.map(({ spellings }) => spellings[0]);
   return {
     street,
     houseNumber,
     unit: query.unit,
-    cost: cost + Math.min(...textCosts) + computeCityCost(area, street),
+    cost: numberCost + droppedTermCost + Math.min(...textCosts) + computeCityCost(area, street),
     key: [houseNumber, ...canonicalWords, street.city, street.region, street.postal_code].join(' '),
   };
 }
