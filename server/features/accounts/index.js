@@ -1,3 +1,4 @@
+import { eraseAccount } from './deletion.js';
 import { sendConfirmationMail } from './linkMail.js';
 import { deleteExpiredLinks } from './linkQueries.js';
 import { accountRoutes } from './routes.js';
@@ -10,6 +11,6 @@ async function deleteExpiredCredentials({ pool, clock }) {
 
 export const accountsFeature = {
   routes: accountRoutes,
-  jobs: { sendConfirmationMail },
+  jobs: { sendConfirmationMail, eraseAccount },
   sweeps: { deleteExpiredCredentials },
 };

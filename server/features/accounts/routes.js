@@ -8,6 +8,7 @@ import {
   signUpSchema,
 } from '@parcelwren/rules/accounts';
 import { senderSchema } from '@parcelwren/rules/address';
+import { deleteAccount } from './deletion.js';
 import { sendSignInMail } from './linkMail.js';
 import { signInWithCode, signInWithLink } from './linkSignIn.js';
 import { changePassword, signInWithPassword, signUp } from './passwords.js';
@@ -76,6 +77,12 @@ export const accountRoutes = [
     summary: 'Change notification preferences or the push token',
     body: accountChangesSchema,
     handle: async (context, { user, body }) => ({ user: await updateAccount(context, user, body) }),
+  },
+  {
+    method: 'delete',
+    path: '/v1/account',
+    summary: 'Delete the account, keeping only payment and refund records',
+    handle: (context, { user }) => deleteAccount(context, user),
   },
   {
     method: 'put',

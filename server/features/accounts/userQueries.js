@@ -74,6 +74,14 @@ export function updatePreferences(database, userId, changes) {
   );
 }
 
+export async function anonymizeUser(database, userId) {
+  await database.query(
+    `update users set email = id || '@deleted.invalid', password_hash = null, push_token = null
+     where id = $1`,
+    [userId],
+  );
+}
+
 export async function deleteUser(database, userId) {
   await database.query('delete from users where id = $1', [userId]);
 }
