@@ -5,6 +5,7 @@ import { createPool } from './db/pool.js';
 import { createGateways } from './gateways/index.js';
 import { createLogger } from './logger.js';
 import { loadSettingsOrExit } from './settings.js';
+import { waitForStopSignal } from './signals.js';
 
 const settings = loadSettingsOrExit();
 const logger = createLogger({ level: settings.LOG_LEVEL });
@@ -17,10 +18,7 @@ await app.startWorker();
 await app.listen();
 logger.info({ port: settings.PORT }, 'server listening');
 
-const signal = await new Promise((resolve) => {
-  process.on('SIGTERM', resolve);
-  process.on('SIGINT', resolve);
-});
+const signal = await waitForStopSignal();
 logger.info({ signal }, 'server stopping');
 await app.stop();
 await pool.end();
