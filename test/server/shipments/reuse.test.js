@@ -1,0 +1,61 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createCustomsSchema } from '@parcelwren/rules/customs';
+import { buyLabel, quoteShipment } from '../../../dev/purchaseFlow.js';
+import { T_SHIRT_CUSTOMS, TORONTO_RECIPIENT } from '../../../dev/sampleShipments.js';
+import { CUSTOMS_CATALOG } from '../../../server/features/shipments/customsCatalog.js';
+import { setUpServer } from '../../support/setUpServer.js';
+
+const server = await setUpServer();
+
+function buildCustoms(itemChanges) {
+  return { ...T_SHIRT_CUSTOMS, items: [{ ...T_SHIRT_CUSTOMS.items[0], ...itemChanges }] };
+}
+
+const shipItem = (client, description) =>
+  buyLabel(client, { to: TORONTO_RECIPIENT, customs: buildCustoms({ description }) });
+
+async function listSuggestions(client, query) {
+  const { items } = (await client.get(`/v1/customs-items?q=${encodeURIComponent(query)}`)).body;
+  return items.map(({ source, description }) => `${source}: ${description}`);
+}
+
+test('history comes first, most used first, then the catalog', async () => {
+  const client = await server.signUp();
+  for (const description of ['Alpaca scarf', 'Linen scarf', 'Linen scarf'])
+    await shipItem(client, description);
+  assert.deepEqual(await listSuggestions(client, 'SCARF'), [
+    'history: Linen scarf',
+    'history: Alpaca scarf',
+    'catalog: Knitted scarf',
+    'catalog: Silk scarf',
+  ]);
+});
+
+test('one user’s history is not suggested to another', async () => {
+  await shipItem(await server.signUp(), 'Walnut metronome');
+  assert.deepEqual(await listSuggestions(await server.signUp(), 'metronome'), []);
+});
+
+test('the catalog is searched by everyday words too', async () => {
+  assert.deepEqual(await listSuggestions(await server.signUp(), 'teddy'), ['catalog: Plush toy']);
+});
+
+test('every catalog entry passes the customs rules', () => {
+  const schema = createCustomsSchema();
+  assert.deepEqual(
+    CUSTOMS_CATALOG.filter((entry) => !schema.safeParse(buildCustoms(entry)).success),
+    [],
+  );
+});
+
+test('after 90 days, only shipments that were never bought are deleted', async () => {
+  const client = await server.signUp();
+  await quoteShipment(client);
+  const label = await buyLabel(client);
+  await server.advanceClock(91 * 86_400);
+  const { rows } = await server.pool.query('select id from shipments where user_id = $1', [
+    client.user.id,
+  ]);
+  assert.deepEqual(rows, [{ id: label.shipment_id }]);
+});
