@@ -28,7 +28,6 @@ async function createPurchase(api, { request, draftId, isBatch }) {
       await setPurchaseAttempt({
         ...attempt,
         purchaseId: error.body.purchase_id,
-        labelId: error.body.label_id,
       });
       return null;
     }

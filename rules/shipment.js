@@ -3,6 +3,7 @@ import { addressSchema, senderSchema } from './address.js';
 import { createCustomsSchema, findCustomsErrors, requiresCustoms } from './customs.js';
 import { createRefinement } from './fields.js';
 import { HAZMAT_CATEGORIES, isHazmatMailable, UNMAILABLE_MESSAGE } from './hazmat.js';
+import { formatCents } from './money.js';
 import { createPackageShape, findPackageErrors, isFlatRate, normalizePackage } from './packages.js';
 import { MILITARY_REGIONS } from './usRegions.js';
 
@@ -12,12 +13,6 @@ export const SIGNATURE_OPTIONS = ['none', 'standard', 'adult'];
 const MAX_INSURANCE_CENTS = 500_000;
 const MAX_MILITARY_INSURANCE_CENTS = 50_000;
 const NO_SIGNATURE_REGIONS = [...MILITARY_REGIONS, 'FM', 'MH', 'PW'];
-
-const INSURANCE_MESSAGE = 'USPS insures up to $5,000.';
-export const insuranceCentsSchema = z
-  .int(INSURANCE_MESSAGE)
-  .min(0, INSURANCE_MESSAGE)
-  .max(MAX_INSURANCE_CENTS, INSURANCE_MESSAGE);
 
 export function findHazmatErrors({ package_type, hazmat_category }, { needsCustoms }) {
   if (!hazmat_category) return {};
@@ -47,17 +42,26 @@ export function supportsSignature({ country, region }) {
   return country === 'US' && !NO_SIGNATURE_REGIONS.includes(region);
 }
 
+/** Takes a parsed recipient address. */
+export function getMaxInsuranceCents({ country, region }) {
+  const isMilitary = country === 'US' && MILITARY_REGIONS.includes(region);
+  return isMilitary ? MAX_MILITARY_INSURANCE_CENTS : MAX_INSURANCE_CENTS;
+}
+
+export function findInsuranceError(insuranceCents, to) {
+  const maxCents = getMaxInsuranceCents(to);
+  return insuranceCents > maxCents
+    ? `USPS insures up to ${formatCents(maxCents)} to this address.`
+    : null;
+}
+
 function findExtraServiceErrors({ to, signature, insurance_cents }) {
-  const isMilitary = to.country === 'US' && MILITARY_REGIONS.includes(to.region);
   return {
     signature:
       signature !== 'none' &&
       !supportsSignature(to) &&
       'USPS doesn’t offer signature on delivery to this destination.',
-    insurance_cents:
-      isMilitary &&
-      insurance_cents > MAX_MILITARY_INSURANCE_CENTS &&
-      'USPS insures mail to military addresses up to $500.',
+    insurance_cents: findInsuranceError(insurance_cents, to),
   };
 }
 
@@ -82,7 +86,7 @@ export const shipmentSchema = z
       .default(null),
     customs: createCustomsSchema().nullable().default(null),
     ship_date: z.iso.date('Enter the ship date as YYYY-MM-DD.').nullable().default(null),
-    insurance_cents: insuranceCentsSchema.default(0),
+    insurance_cents: z.int('Enter the insured value in whole cents.').nonnegative().default(0),
     signature: z.enum(SIGNATURE_OPTIONS).default('none'),
     media_mail_eligible: z.boolean().default(false),
     order_id: z.guid().nullable().default(null),

@@ -1,6 +1,10 @@
 import { addressSchema, senderSchema } from '@parcelwren/rules/address';
 import { requiresCustoms } from '@parcelwren/rules/customs';
-import { shipmentSchema, supportsSignature } from '@parcelwren/rules/shipment';
+import {
+  getMaxInsuranceCents,
+  shipmentSchema,
+  supportsSignature,
+} from '@parcelwren/rules/shipment';
 import uuid from 'react-native-uuid';
 import { z } from 'zod';
 import { buildAddressValues } from './addressForm';
@@ -69,7 +73,9 @@ export function parseDraft(draft) {
     ...addresses,
     ...parcel,
     ...draft.options,
+    // The destination may have changed since these were chosen. Rates shows the values in effect.
     signature: supportsSignature(addresses.to) ? draft.options.signature : 'none',
+    insurance_cents: Math.min(draft.options.insurance_cents, getMaxInsuranceCents(addresses.to)),
     hazmat_category: draft.hazmatCategory,
     customs: customsFormSchema.safeParse(draft.customs).data,
     order_id: draft.orderId,

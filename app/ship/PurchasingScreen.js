@@ -45,9 +45,11 @@ function PurchaseStatus({ attempt, navigation }) {
     setPurchaseAttempt(null);
     if (!hasSucceeded) return;
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-    const resultRoute = attempt.isBatch
-      ? { name: 'BatchResult', params: { id: purchase.id } }
-      : { name: 'LabelReady', params: { id: attempt.labelId ?? purchase.labels[0].id } };
+    // An order may turn out to have been bought in a batch already.
+    const resultRoute =
+      attempt.isBatch || purchase.labels.length > 1
+        ? { name: 'BatchResult', params: { id: purchase.id } }
+        : { name: 'LabelReady', params: { id: purchase.labels[0].id } };
     const [homeRoute] = navigation.getState().routes;
     navigation.reset({ index: 1, routes: [homeRoute, resultRoute] });
     removeDraft(attempt.draftId);

@@ -1,5 +1,4 @@
 import { isFlatRate } from '@parcelwren/rules/packages';
-import { supportsSignature } from '@parcelwren/rules/shipment';
 import { useTranslation } from 'react-i18next';
 import RowGroup from '../../components/RowGroup';
 import QuoteView from '../../components/ship/QuoteView';
@@ -42,9 +41,8 @@ export default function RatesScreen({ draft, navigation }) {
             <ShipmentSummary shipment={shipment} />
           </RowGroup>
           <ShipmentOptions
-            options={draft.options}
+            shipment={shipment}
             shipDates={quote.query.data?.ship_dates}
-            offersSignature={supportsSignature(shipment.to)}
             onChange={changeOptions}
           />
         </>

@@ -1,6 +1,6 @@
-import { createNumberField } from '@parcelwren/rules/fields';
+import { createNumberField, createRefinement } from '@parcelwren/rules/fields';
 import { parseCents } from '@parcelwren/rules/numbers';
-import { insuranceCentsSchema } from '@parcelwren/rules/shipment';
+import { findInsuranceError } from '@parcelwren/rules/shipment';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -10,18 +10,22 @@ import Button from '../Button';
 import NumberField from '../NumberField';
 import Sheet from '../Sheet';
 
-const insuranceFormSchema = z.object({
-  value: createNumberField((text) => parseCents(text, { decimalSeparator: DECIMAL_SEPARATOR }))
-    .transform((cents) => cents ?? 0)
-    .pipe(insuranceCentsSchema),
-});
+const dollarsField = createNumberField((text) =>
+  parseCents(text, { decimalSeparator: DECIMAL_SEPARATOR }),
+);
 
-export default function InsuranceSheet({ visible, insuranceCents, onChange, onClose }) {
+function createInsuranceSchema(to) {
+  const findErrors = ({ value }) => ({ value: findInsuranceError(value, to) });
+  return z.object({ value: dollarsField }).superRefine(createRefinement(findErrors));
+}
+
+export default function InsuranceSheet({ visible, shipment, onChange, onClose }) {
   const { t } = useTranslation('ship');
+  const { to, insurance_cents: insuranceCents } = shipment;
   const { form, submit } = useSchemaForm({
-    schema: insuranceFormSchema,
+    schema: createInsuranceSchema(to),
     defaultValues: { value: formatCentsInput(insuranceCents) },
-    onSubmit: ({ value }) => applyInsurance(value),
+    onSubmit: ({ value }) => applyInsurance(value ?? 0),
   });
 
   function applyInsurance(cents) {

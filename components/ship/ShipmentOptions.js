@@ -1,5 +1,5 @@
 import { formatCents } from '@parcelwren/rules/money';
-import { SIGNATURE_OPTIONS } from '@parcelwren/rules/shipment';
+import { SIGNATURE_OPTIONS, supportsSignature } from '@parcelwren/rules/shipment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,12 +11,12 @@ import WrapRow from '../WrapRow';
 import InsuranceSheet from './InsuranceSheet';
 
 /** Ship date, insurance and signature. `shipDates` is undefined while prices are loading. */
-export default function ShipmentOptions({ options, shipDates, offersSignature, onChange }) {
+export default function ShipmentOptions({ shipment, shipDates, onChange }) {
   const { t } = useTranslation('ship', { keyPrefix: 'options' });
   const [openSheet, setOpenSheet] = useState(null);
   const [offeredDates, setOfferedDates] = useState([]);
   const closeSheet = () => setOpenSheet(null);
-  const { ship_date: shipDate, insurance_cents: insuranceCents, signature } = options;
+  const { ship_date: shipDate, insurance_cents: insuranceCents, signature } = shipment;
   const [today] = offeredDates;
 
   function openShipDates() {
@@ -41,7 +41,7 @@ export default function ShipmentOptions({ options, shipDates, offersSignature, o
         }
         onPress={() => setOpenSheet('insurance')}
       />
-      {offersSignature && (
+      {supportsSignature(shipment.to) && (
         <Chip
           icon={signature === 'none' ? 'plus' : 'edit-3'}
           label={signature === 'none' ? t('signature') : t(`signatures.${signature}`)}
@@ -62,7 +62,7 @@ export default function ShipmentOptions({ options, shipDates, offersSignature, o
       />
       <InsuranceSheet
         visible={openSheet === 'insurance'}
-        insuranceCents={insuranceCents}
+        shipment={shipment}
         onChange={(cents) => onChange({ insurance_cents: cents })}
         onClose={closeSheet}
       />

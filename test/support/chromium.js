@@ -11,7 +11,7 @@ function findChromium() {
 
 export const CHROMIUM_LAUNCH_OPTIONS = {
   executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-  args: ['--disable-gpu', '--disable-quic'],
+  args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
 };
 
 export const PHONE_CONTEXT_OPTIONS = {

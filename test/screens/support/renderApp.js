@@ -1,10 +1,10 @@
 import { EventEmitter } from 'node:events';
 import { act, render } from '@testing-library/react-native';
 import AppShell from '../../../app/AppShell';
+import { createPdfCache } from '../../../services/pdfCache';
 import { signUpThrough } from '../../support/apiDriver';
 import { createFakeApi } from '../../support/fakeApi';
 import { createFakeBilling } from './fakeBilling';
-import { createFakePdfCache } from './fakePdfCache';
 import { createFakePrinting } from './fakePrinting';
 import { createFakePush } from './fakePush';
 
@@ -52,7 +52,7 @@ export async function createPhone({ signedIn = true, services: overrides } = {})
     connectivity: { ...createFakeSubscription('online'), recheck: jest.fn() },
     createSocket: () => socket,
     links: { ...createFakeSubscription(null), openAuthSession: jest.fn(), openUrl: jest.fn() },
-    pdfCache: createFakePdfCache(),
+    pdfCache: createPdfCache(),
     printing: createFakePrinting(),
     push: createFakePush(),
     readClipboard: jest.fn(async () => ''),
