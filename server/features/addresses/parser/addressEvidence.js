@@ -3,7 +3,7 @@ import sum from 'lodash/sum.js';
 import { hasEntry } from './lexicon.js';
 import { findPlaceMatches } from './placeMatches.js';
 
-export const MAX_WINDOW_TOKEN_COUNT = 240;
+const MAX_WINDOW_TOKEN_COUNT = 240;
 const NEIGHBORHOOD_TOKEN_COUNT = 12;
 const STREET_CATEGORIES = new Set([
   'streetType',

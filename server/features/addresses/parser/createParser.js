@@ -5,7 +5,7 @@ import { annotateTokens } from './annotateTokens.js';
 import { labelSpans } from './labelSpans.js';
 import { simplifyLayout } from './layouts.js';
 import { findRegionCode, formatZipCode } from './places.js';
-import { findTerritoryCode, resolveCountry } from './resolveCountry.js';
+import { findTerritoryCode, reassignItalianProvince, resolveCountry } from './resolveCountry.js';
 import { selectSpans } from './selectSpans.js';
 import { getSpanText } from './spanText.js';
 import { normalizeText, toPlaceKey } from './text.js';
@@ -34,9 +34,10 @@ function findAddress(model, text) {
   const { spans, expectedCounts } = labelSpans(model, tokens);
   const spansByField = selectSpans(tokens, spans);
   if (!spansByField || !hasAddressEvidence(tokens, spansByField)) return undefined;
-  const fields = mapValues(spansByField, (fieldSpans, field) =>
+  const spanTexts = mapValues(spansByField, (fieldSpans, field) =>
     fieldSpans.map((span) => getSpanText(text, tokens, span)).join(field === 'name' ? ' ' : ', '),
   );
+  const fields = reassignItalianProvince(spanTexts);
   const { country, isCertain: isCountryCertain } = resolveCountry(fields);
   const address = {
     ...fields,

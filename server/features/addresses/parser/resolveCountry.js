@@ -31,6 +31,13 @@ function matchesPostalFormat({ postal_code: postalCode, city, region }, country)
   return hasEntry('zipCity', `${zipCode.slice(0, 5)}:${toPlaceKey(city)}`);
 }
 
+function hasItalianFormat({ street1, postal_code: postalCode }) {
+  return (
+    /^(?:via|viale|corso|piazza|vicolo|largo) /i.test(street1) &&
+    isPostalCodeValid(postalCode, 'IT')
+  );
+}
+
 function rankCountries(fields) {
   const [cityKey, regionKey] = [toPlaceKey(fields.city), toPlaceKey(fields.region)];
   const phoneCountry = parsePhoneNumberFromString(fields.phone)?.country;
@@ -53,6 +60,15 @@ function rankCountries(fields) {
   );
 }
 
+/** Moves the code in "Via Roma 4, 50131 Firenze FI" from `country` to `region`: it is a province, not Finland. */
+export function reassignItalianProvince(fields) {
+  const isProvince =
+    !fields.region &&
+    hasItalianFormat(fields) &&
+    hasEntry('countryRegion', `IT:${toPlaceKey(fields.country)}`);
+  return isProvince ? { ...fields, region: fields.country, country: '' } : fields;
+}
+
 /** Returns the code of a US territory that is written as the country, or ''. */
 export function findTerritoryCode(countryText) {
   const code = findCountryCode(toPlaceKey(countryText));
@@ -70,6 +86,8 @@ export function resolveCountry(fields) {
     };
   if (isZipCodeInState(formatZipCode(fields.postal_code), stateCode))
     return { country: 'US', isCertain: true };
+  // Many Italian province codes are also US state codes, so ranking would favor the US.
+  if (hasItalianFormat(fields)) return { country: 'IT', isCertain: !fields.country };
   const [best, runnerUp] = rankCountries(fields);
   return {
     country: best.country,

@@ -26,7 +26,7 @@ export function normalizeText(text) {
     .replace(/\p{Cf}|\p{Variation_Selector}/gu, '')
     .replace(/(?![\n\t])[\p{Cc}\p{Zs}]|&nbsp;/gu, ' ')
     .replace(/[\u2010-\u2012\u2212]|(?<=\d)\u2013(?=\d)/g, '-')
-    .replace(/[\uff01-\uff5e]/g, (character) => character.normalize('NFKC'))
+    .replace(/[\uff01-\uff5e℅]/g, (character) => character.normalize('NFKC'))
     .replace(/(\p{M}{4})\p{M}+/gu, '$1') // Normalization is quadratic in a run of combining marks.
     .normalize('NFC');
 }
