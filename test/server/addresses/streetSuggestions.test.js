@@ -104,6 +104,7 @@ for (const [description, query, parameters] of [
   ['the name field', '9 school', { field: 'name' }],
   ['a foreign country', '9 school', { country: 'CA' }],
   ['a PO box', 'P.O. Box 12'],
+  ['a word longer than an address line', 'ﬃ'.repeat(500)],
   ['an unknown street', '12 zanzibar'],
 ]) {
   test(`the street index suggests nothing for ${description}`, async () => {

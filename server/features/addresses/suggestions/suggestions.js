@@ -12,6 +12,7 @@ import { getCanonicalSpelling, splitWords } from './vocabulary.js';
 
 const MIN_QUERY_LENGTH = 3;
 const MAX_TERM_COUNT = 20;
+const MAX_TERM_LENGTH = 50;
 const MAX_SUGGESTION_COUNT = 8;
 
 /** Equal for "24 Beacon Street #2" and "24 Beacon St, Apt 2" in one postal code. */
@@ -27,6 +28,16 @@ function getLocationKey({ street1, street2, city, postal_code, country }) {
 
 function getRecipientKey({ address }) {
   return `${splitWords(`${address.name} ${address.company}`).join(' ')}|${getLocationKey(address)}`;
+}
+
+function isSearchable(text) {
+  const terms = splitWords(text);
+  return (
+    text.length >= MIN_QUERY_LENGTH &&
+    terms.length > 0 &&
+    terms.length <= MAX_TERM_COUNT &&
+    terms.every((term) => term.length <= MAX_TERM_LENGTH)
+  );
 }
 
 async function suggestStreets(pool, user, { q, field, country, near, ...typedFields }) {
@@ -47,8 +58,7 @@ async function suggestStreets(pool, user, { q, field, country, near, ...typedFie
 
 /** Lists saved recipients, then past recipients, then addresses of the street index. */
 export async function listSuggestions({ pool }, user, query) {
-  const termCount = splitWords(query.q).length;
-  if (query.q.length < MIN_QUERY_LENGTH || termCount === 0 || termCount > MAX_TERM_COUNT) return [];
+  if (!isSearchable(query.q)) return [];
 
   const [recipients, streets] = await Promise.all([
     searchRecipients(pool, { userId: user.id, text: query.q, typedFields: query }),
