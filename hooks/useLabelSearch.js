@@ -43,10 +43,11 @@ export function useLabelSearch({ text, tag, archived }) {
     [savedLabels, search, tag, archived],
   );
 
-  function fetchNextPage() {
-    if (isOnline && query.hasNextPage && !query.isFetchingNextPage && !query.isError) {
-      query.fetchNextPage();
-    }
+  async function fetchNextPage() {
+    if (!isOnline || !query.hasNextPage || query.isError) return;
+    // Canceling a running refetch would keep its stale pages, so wait for it instead.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   const isLocal = !isOnline || query.data === undefined;

@@ -11,6 +11,7 @@ import SectionCard from '../SectionCard';
 
 export default function CustomsCard({ customs }) {
   const { t } = useTranslation('labels', { keyPrefix: 'customs' });
+  const { t: translateForm } = useTranslation('ship', { keyPrefix: 'customs' });
   return (
     <SectionCard icon="globe" title={t('title')}>
       {customs.items.map((item, index) => (
@@ -33,8 +34,14 @@ export default function CustomsCard({ customs }) {
         label={t('total')}
         value={formatCents(computeCustomsTotals(customs.items).valueCents)}
       />
-      <DetailRow label={t('contents')} value={t(`contentsTypes.${customs.contents_type}`)} />
-      <DetailRow label={t('nonDelivery')} value={t(`nonDeliveryOptions.${customs.non_delivery}`)} />
+      <DetailRow
+        label={t('contents')}
+        value={translateForm(`contentsTypes.${customs.contents_type}`)}
+      />
+      <DetailRow
+        label={t('nonDelivery')}
+        value={translateForm(`nonDeliveryOptions.${customs.non_delivery}`)}
+      />
       {Boolean(customs.itn) && <DetailRow label={t('itn')} value={customs.itn} />}
     </SectionCard>
   );

@@ -58,7 +58,7 @@ export default function LabelCard({ label, showShipAgain = false }) {
               {joinDetails(formatDestination(to), formatService(label.service))}
             </AppText>
             {label.tracking_number !== null && (
-              <AppText variant="caption" color="secondaryText">
+              <AppText variant="caption" color="secondaryText" style={styles.trackingNumber}>
                 {formatTrackingNumber(label.tracking_number)}
               </AppText>
             )}
@@ -78,4 +78,5 @@ const styles = StyleSheet.create({
   header: { justifyContent: 'space-between' },
   body: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flex: 1, gap: 2 },
+  trackingNumber: { fontVariant: ['tabular-nums'] },
 });

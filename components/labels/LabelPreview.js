@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.small,
   },
   label: { width: 208, height: 308, padding: SPACING.xs },
-  qrCode: { width: 232, height: 232, padding: SPACING.lg },
+  qrCode: { width: 232, height: 232, padding: SPACING.sm },
   image: { flex: 1 },
 });
