@@ -33,14 +33,14 @@ export default function LabelDetails({ label }) {
         </SectionCard>
       )}
       {isPurchased && <TrackingTimeline label={label} />}
-      <TagsCard label={label} />
+      {isPurchased && <TagsCard label={label} />}
+      {status !== 'purchasing' && (
+        <LabelActions label={label} onRefundRequested={() => scrollToView(summaryRef.current)} />
+      )}
       <AddressesCard shipment={shipment} />
       <PackageCard shipment={shipment} />
       {shipment.customs && <CustomsCard customs={shipment.customs} />}
       {isPurchased && <CostCard label={label} />}
-      {status !== 'purchasing' && (
-        <LabelActions label={label} onRefundRequested={() => scrollToView(summaryRef.current)} />
-      )}
     </>
   );
 }

@@ -35,7 +35,7 @@ export default function LabelNotice({ label }) {
       <Notice
         tone={STATUS_TONES[status]}
         title={t(`${status}.title`)}
-        message={t(`${status}.message`)}
+        message={t(`${status}.message`, { context: label.status_detail })}
       />
     );
   }

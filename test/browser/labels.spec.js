@@ -91,7 +91,7 @@ test('a refund request withdraws the PDF from the device', async ({ page, client
   await expect.poll(() => countCachedPdfs(page)).toBe(2);
 
   await page.getByRole('button', { name: 'Request refund' }).click();
-  await page.getByRole('button', { name: 'Cancel label and refund' }).click();
+  await page.getByRole('button', { name: 'Refund this label' }).click();
 
   await expect(page.getByText(/Expect .* around \w{3} \d+, \d{4}/)).toBeInViewport();
   await expect(page.getByRole('button', { name: 'Reprint' })).toBeHidden();
