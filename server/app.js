@@ -1,16 +1,14 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createReplyCache } from './db/replyCache.js';
 import { findUserByToken } from './features/accounts/sessions.js';
 import { routes } from './features/index.js';
 import { createExpressApp } from './http/expressApp.js';
+import { createHttpServer } from './http/httpServer.js';
 import { createRateLimiter } from './http/rateLimits.js';
 import { createLiveUpdates } from './live.js';
 import { createTaskTracker } from './tasks.js';
 import { startWorker } from './worker.js';
 
-// A search for 500 pasted tracking links travels in the query string.
-const MAX_HEADER_BYTES = 128 * 1024;
 const CONNECTION_DRAIN_MS = 1000;
 
 /**
@@ -43,8 +41,7 @@ export function createApp({ pool, gateways, clock, settings, logger, extraRoutes
       findUserByToken: (token) => findUserByToken({ pool, clock }, token),
     }),
   };
-  const httpServer = createServer(
-    { maxHeaderSize: MAX_HEADER_BYTES },
+  const { httpServer, disableKeepAlive } = createHttpServer(
     createExpressApp(context, [...routes, ...extraRoutes]),
   );
   context.live.attach(httpServer);
@@ -64,6 +61,7 @@ export function createApp({ pool, gateways, clock, settings, logger, extraRoutes
 
     /** Stops accepting work, then waits for running requests and jobs. */
     async stop() {
+      disableKeepAlive();
       const serverClosed = context.live.close();
       await worker?.stop();
       await context.tasks.waitUntilIdle();

@@ -4,6 +4,24 @@ import { Server } from 'socket.io';
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 5000;
 const MAX_CLIENT_MESSAGE_BYTES = 4096;
 
+/** The pool as the adapter sees it. The adapter calls `connect` only for its LISTEN connection. */
+function createAdapterPool(pool, { onReconnect }) {
+  let hasLostConnection = false;
+  return {
+    query: (sql, values) => pool.query(sql, values),
+    async connect() {
+      const client = await pool.connect();
+      // The adapter never releases a lost connection, which would hold a pool slot forever.
+      client.once('end', () => {
+        hasLostConnection = true;
+        client.release(true);
+      });
+      if (hasLostConnection) onReconnect();
+      return client;
+    },
+  };
+}
+
 /**
  * Pushes events to a user's open apps, whichever server they are connected to.
  *
@@ -11,12 +29,16 @@ const MAX_CLIENT_MESSAGE_BYTES = 4096;
  * @param {(token: string) => Promise<object | null>} options.findUserByToken
  */
 export function createLiveUpdates({ pool, logger, findUserByToken }) {
+  // Sockets have missed the other servers' events. An app that reconnects authenticates and refetches.
+  const adapterPool = createAdapterPool(pool, {
+    onReconnect: () => io.sockets.sockets.forEach((socket) => socket.conn.close()),
+  });
   // WebSocket only: long polling would need sticky sessions at the load balancer.
   const io = new Server({
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,
-    adapter: createAdapter(pool, {
+    adapter: createAdapter(adapterPool, {
       errorHandler: (error) => logger.warn({ err: error }, 'socket adapter failed'),
     }),
   });

@@ -15,3 +15,8 @@ export async function enqueueJob(database, name, payload, { jobKey, delaySeconds
     [name, JSON.stringify(payload), jobKey, delaySeconds],
   );
 }
+
+/** Frees the jobs of a worker pool that has stopped, which would otherwise stay locked for 4 hours. */
+export async function unlockJobs(database, workerPoolId) {
+  await database.query('select graphile_worker.force_unlock_workers($1)', [[workerPoolId]]);
+}

@@ -1,3 +1,4 @@
+import { isDatabaseUnavailableError } from '../db/errors.js';
 import { GatewayError } from '../gateways/errors.js';
 
 /** A refusal that the client receives as `{error: {code, message, fields?}}`. */
@@ -69,6 +70,10 @@ export function convertToApiError(error) {
   // Express and its body parser set a 4xx status on malformed JSON, encodings and URLs.
   if (error.status >= 400 && error.status < 500) {
     return new ApiError(422, 'invalid_input', 'We couldn’t read that request.');
+  }
+  if (isDatabaseUnavailableError(error)) {
+    const message = 'Parcelwren is briefly unavailable. Try again in a moment.';
+    return new ApiError(503, 'database_unavailable', message);
   }
   return new ApiError(500, 'internal', 'Something went wrong on our side. Try again.');
 }

@@ -39,11 +39,11 @@ export function createRateLimiter({ pool, limits }) {
   );
 
   return {
-    /** Counts `requestCount` requests by `subject` and throws a 429 ApiError past the limit. */
-    async consume(limitName, subject, requestCount = 1) {
+    /** Counts a request by `subject` and throws a 429 ApiError past the limit. */
+    async consume(limitName, subject) {
       const key = createHash('sha256').update(subject).digest('base64url');
       try {
-        await limiters[limitName].consume(key, requestCount);
+        await limiters[limitName].consume(key);
       } catch (rejection) {
         if (!(rejection instanceof RateLimiterRes)) throw rejection;
         const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);

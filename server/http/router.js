@@ -25,8 +25,12 @@ import { parseInput, parsePathParams } from './validation.js';
  * @property {import('express').Response} response
  */
 
+export function getRouteAccess(route) {
+  return route.access ?? 'user';
+}
+
 async function handleRequest(context, route, request, response) {
-  const requiresUser = (route.access ?? 'user') === 'user';
+  const requiresUser = getRouteAccess(route) === 'user';
   const user = requiresUser ? await authenticateRequest(context, request) : undefined;
   const input = {
     params: route.params && parsePathParams(route.params, request.params),

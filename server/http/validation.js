@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { NotFoundError, ValidationError } from './errors.js';
 
 export const MAX_NESTING_DEPTH = 16;
+// zod reports every invalid entry, so a long list would cost far more to refuse than to send.
+export const MAX_LIST_LENGTH = 1000;
 
 export const idParamsSchema = z.object({ id: z.guid() });
 
@@ -12,7 +14,12 @@ function sanitizeInput(value, depth = 0) {
   if (depth >= MAX_NESTING_DEPTH) {
     throw new ValidationError({ body: 'That request is nested too deeply.' });
   }
-  if (Array.isArray(value)) return value.map((entry) => sanitizeInput(entry, depth + 1));
+  if (Array.isArray(value)) {
+    if (value.length > MAX_LIST_LENGTH) {
+      throw new ValidationError({ body: 'A list in that request is too long.' });
+    }
+    return value.map((entry) => sanitizeInput(entry, depth + 1));
+  }
   return Object.fromEntries(
     Object.entries(value).map(([key, entry]) => [key, sanitizeInput(entry, depth + 1)]),
   );
