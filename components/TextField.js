@@ -1,10 +1,12 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import FieldFrame from './FieldFrame';
 import PlainInput from './PlainInput';
 
 /** Takes TextInput's props too. `trailing` sits inside the frame, after the text. */
 export default function TextField({
   label,
+  isOptional,
   invalid,
   error,
   warning,
@@ -14,6 +16,7 @@ export default function TextField({
   onBlur,
   ...props
 }) {
+  const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
 
   function handleFocus() {
@@ -28,7 +31,7 @@ export default function TextField({
 
   return (
     <FieldFrame
-      label={label}
+      label={isOptional ? t('optionalField', { label }) : label}
       focused={focused}
       invalid={invalid}
       error={error}
@@ -37,6 +40,7 @@ export default function TextField({
     >
       <PlainInput
         aria-label={label}
+        accessibilityHint={isOptional ? t('optional') : hint || undefined}
         aria-invalid={Boolean(error || invalid)}
         onFocus={handleFocus}
         onBlur={handleBlur}

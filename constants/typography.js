@@ -1,16 +1,16 @@
-import { InstrumentSans_400Regular } from '@expo-google-fonts/instrument-sans/400Regular';
-import { InstrumentSans_600SemiBold } from '@expo-google-fonts/instrument-sans/600SemiBold';
-import { InstrumentSans_700Bold } from '@expo-google-fonts/instrument-sans/700Bold';
+import { Onest_400Regular } from '@expo-google-fonts/onest/400Regular';
+import { Onest_600SemiBold } from '@expo-google-fonts/onest/600SemiBold';
+import { Onest_700Bold } from '@expo-google-fonts/onest/700Bold';
 
 export const FONT_ASSETS = {
-  InstrumentSans_400Regular,
-  InstrumentSans_600SemiBold,
-  InstrumentSans_700Bold,
+  Onest_400Regular,
+  Onest_600SemiBold,
+  Onest_700Bold,
 };
 
-const REGULAR = 'InstrumentSans_400Regular';
-const SEMIBOLD = 'InstrumentSans_600SemiBold';
-const BOLD = 'InstrumentSans_700Bold';
+const REGULAR = 'Onest_400Regular';
+const SEMIBOLD = 'Onest_600SemiBold';
+const BOLD = 'Onest_700Bold';
 
 export const TEXT_STYLES = {
   hero: { fontFamily: BOLD, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },

@@ -3,7 +3,7 @@ import { pasteSchema } from '@parcelwren/rules/paste';
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../contexts/services';
 import { AppError } from '../services/errors.js';
-import { buildAddressValues } from '../utils/addressForm';
+import { getPastedValues } from '../utils/addressForm';
 
 async function readPastedText(readClipboard) {
   const text = await readClipboard().catch(() => {
@@ -26,7 +26,7 @@ export function usePasteAddress({ address, getAddress, setFields }) {
         throw new AppError('address:no_address');
       }
       const previousAddress = getAddress();
-      const pastedAddress = buildAddressValues(reply.address);
+      const pastedAddress = getPastedValues(reply.address, previousAddress);
       setFields(pastedAddress);
       return { previousAddress, pastedAddress, uncertainFields: reply.uncertain };
     },

@@ -35,8 +35,8 @@ function BackgroundWork() {
 export default function SignedInNavigator() {
   return (
     <>
-      <ScreenStack screens={SCREENS} />
       <NotificationListener />
+      <ScreenStack screens={SCREENS} />
       <BackgroundWork />
     </>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import RecipientSearch from '../../components/address/RecipientSearch';
 import Button from '../../components/Button';
+import Card from '../../components/Card';
 import Screen from '../../components/Screen';
 import { CARD_COLUMN, SPACING } from '../../constants/layout';
 import { useIsOnline } from '../../stores/connection';
@@ -20,12 +21,15 @@ export default function RecipientsScreen({ navigation }) {
   return (
     <Screen title={t('recipients.title')} scrolls={false} footer={footer}>
       <View style={styles.content}>
-        <RecipientSearch onPick={({ id }) => navigation.navigate('Recipient', { id })} />
+        <Card style={styles.card}>
+          <RecipientSearch onPick={({ id }) => navigation.navigate('Recipient', { id })} />
+        </Card>
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { ...CARD_COLUMN, flex: 1, gap: SPACING.sm, paddingBottom: 0 },
+  content: { ...CARD_COLUMN, flex: 1 },
+  card: { flex: 1, gap: SPACING.sm, paddingBottom: 0 },
 });

@@ -59,7 +59,7 @@ export default function AddressFields({
       name: fields.getName(field),
       nextName: next && fields.getName(next),
       label: t(`fields.${label}`),
-      placeholder: isOptional ? t('optional') : undefined,
+      isOptional,
       warning: paste.uncertainFields.includes(field) && t('paste.uncertainField'),
       autoComplete: (isSender && SENDER_AUTOCOMPLETE[field]) || 'off',
       autoCapitalize: 'words',
@@ -90,7 +90,7 @@ export default function AddressFields({
         />
         {canPickRecipient && <RecipientPicker onPick={pickRecipient} />}
       </WrapRow>
-      <PasteNotice paste={paste} />
+      <PasteNotice paste={paste} address={address} />
       <SuggestingField
         {...getFieldProps('name', { next: 'street1' })}
         {...choice.getSuggestingProps('name')}
@@ -108,7 +108,6 @@ export default function AddressFields({
         <FormField
           {...getFieldProps('street2', {
             next: showsPostalCode ? 'postal_code' : 'city',
-            isOptional: true,
           })}
         />
         {showsPostalCode && (
@@ -154,8 +153,7 @@ export default function AddressFields({
         hint={isSender && t('senderPhoneHint')}
       />
       <FormField
-        {...getFieldProps('email')}
-        placeholder={isSender ? t('senderEmailPlaceholder') : t('optional')}
+        {...getFieldProps('email', { isOptional: true })}
         inputMode="email"
         autoCapitalize="none"
       />

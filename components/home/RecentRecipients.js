@@ -68,6 +68,6 @@ export default function RecentRecipients() {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -SPACING.lg, marginBottom: -SPACING.sm },
-  tiles: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
+  tiles: { gap: SPACING.xs, paddingHorizontal: SPACING.lg },
   tile: { alignItems: 'center', gap: SPACING.xs },
 });
