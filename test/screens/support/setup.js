@@ -1,4 +1,6 @@
-import { configure } from '@testing-library/react-native';
+import timers from 'node:timers';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -16,3 +18,10 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 10_000 });
+
+notifyManager.setNotifyFunction((notify) => act(notify));
+// The query cache's five-minute collection timers must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  ...timers,
+  setTimeout: (callback, delayMs) => timers.setTimeout(callback, delayMs).unref(),
+});
