@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 import uniqBy from 'lodash/uniqBy';
 import { useServices } from '../contexts/services';
-import { formatOrderItems } from '../utils/orderText';
+import { formatOrderSummary } from '../utils/orderText';
 import { useStartLabel } from './useStartLabel';
 
 export const ORDERS_QUERY_KEY = ['orders'];
@@ -66,7 +66,7 @@ export function useStartOrderLabel() {
       ...order.remembered_package,
       to: order.buyer_address,
       order_id: order.id,
-      order_summary: formatOrderItems(order.items),
+      order_summary: formatOrderSummary(order),
       customs: { contents_type: 'merchandise', items: order.customs_items },
     });
 }

@@ -1,5 +1,6 @@
 import { formatAddressee } from '@parcelwren/rules/addressText';
 import { i18n } from '../locales';
+import { formatService, joinDetails } from './format';
 
 const SHIP_BY_FORMAT = new Intl.DateTimeFormat('en-US', {
   weekday: 'short',
@@ -27,4 +28,12 @@ function formatOrderItem({ quantity, title, variation }) {
 
 export function formatOrderItems(items) {
   return items.map(formatOrderItem).join(', ');
+}
+
+/** What the seller needs to know while making the order's label. */
+export function formatOrderSummary({ items, requested_service: service }) {
+  return joinDetails(
+    formatOrderItems(items),
+    service && i18n.t('orders:order.buyerChose', { service: formatService(service) }),
+  );
 }

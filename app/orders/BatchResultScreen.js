@@ -3,6 +3,7 @@ import { hasDocument } from '@parcelwren/rules/labelStatus';
 import { formatCents } from '@parcelwren/rules/money';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ExplanationRow from '../../components/ExplanationRow';
@@ -24,11 +25,8 @@ function BoughtLabels({ labels }) {
           key={id}
           initials={String(index + 1)}
           title={formatAddressee(shipment.to)}
-          subtitle={joinDetails(
-            formatDestination(shipment.to),
-            formatService(service),
-            formatCents(cost_cents),
-          )}
+          subtitle={joinDetails(formatDestination(shipment.to), formatService(service))}
+          trailing={<AppText variant="strong">{formatCents(cost_cents)}</AppText>}
           onPress={() => navigation.navigate('LabelDetail', { id })}
         />
       ))}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import ErrorNotice from '../../components/ErrorNotice';
 import IconButton from '../../components/IconButton';
 import BatchBar from '../../components/orders/BatchBar';
+import BatchLimitNotice from '../../components/orders/BatchLimitNotice';
 import OrderList from '../../components/orders/OrderList';
 import OrderStatusFilter from '../../components/orders/OrderStatusFilter';
 import StoreRow from '../../components/orders/StoreRow';
@@ -53,6 +54,10 @@ export default function ConnectedOrdersScreen({ stores }) {
         </RowGroup>
         <ErrorNotice error={sync.error} />
         <OrderStatusFilter status={status} awaitingCount={awaitingCount} onChange={setStatus} />
+        <BatchLimitNotice
+          orderCount={selectableOrders.length}
+          maxBatchSize={selection.maxBatchSize}
+        />
       </OrderList>
     </Screen>
   );

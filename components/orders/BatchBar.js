@@ -1,4 +1,3 @@
-import { PLANS } from '@parcelwren/rules/plans';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,8 +17,6 @@ export default function BatchBar({ selection, awaitingCount }) {
   const orderIds = isActive ? selection.selectedIds : selection.fullBatchIds;
   const count = orderIds.length;
   const isOverLimit = awaitingCount > maxBatchSize;
-  const offersPlus =
-    isOverLimit && count === maxBatchSize && maxBatchSize < PLANS.plus.maxBatchSize;
 
   function openBatch() {
     startBatch(orderIds);
@@ -37,16 +34,18 @@ export default function BatchBar({ selection, awaitingCount }) {
       {isActive && (
         <WrapRow>
           <AppText variant="title" aria-live="polite" style={styles.grow}>
-            {t('selection.count', { count })}
+            {t(count === maxBatchSize ? 'selection.fullCount' : 'selection.count', { count })}
           </AppText>
-          <Chip
-            label={
-              isOverLimit
-                ? t('selection.selectFirst', { count: maxBatchSize })
-                : t('selection.selectAll')
-            }
-            onPress={selection.selectAll}
-          />
+          {count < selection.fullBatchIds.length && (
+            <Chip
+              label={
+                isOverLimit
+                  ? t('selection.selectFirst', { count: maxBatchSize })
+                  : t('selection.selectAll')
+              }
+              onPress={selection.selectAll}
+            />
+          )}
           <Chip label={t('common:cancel')} onPress={selection.endSelection} />
         </WrapRow>
       )}
@@ -66,15 +65,6 @@ export default function BatchBar({ selection, awaitingCount }) {
           onPress={openBatch}
         />
       </WrapRow>
-      {offersPlus && (
-        <Button
-          compact
-          variant="text"
-          icon="star"
-          label={t('selection.plusOffer', { count: PLANS.plus.maxBatchSize })}
-          onPress={() => navigation.navigate('Plans')}
-        />
-      )}
     </>
   );
 }

@@ -37,51 +37,48 @@ export default function OrderCard({ order, selected, ...pressProps }) {
       style={[styles.card, { borderColor: selected ? colors.accent : colors.card }]}
       {...pressProps}
     >
-      <WrapRow
-        style={[styles.head, { backgroundColor: selected ? colors.accentTint : colors.panel }]}
-      >
-        <AppText variant="label" color="secondaryText">
+      <WrapRow style={styles.header}>
+        <OrderBadge order={order} />
+        <AppText variant="caption" color="secondaryText">
           {order.external_order_id}
         </AppText>
-        <OrderBadge order={order} />
       </WrapRow>
-      <View style={styles.body}>
-        <ListRow
-          icon={order.buyer_address?.country === 'US' ? 'map-pin' : 'globe'}
-          title={formatBuyer(order)}
-          subtitle={joinDetails(
-            order.buyer_address && formatDestination(order.buyer_address),
-            order.ships_via_hub && t('order.hub'),
-            order.requested_service && formatService(order.requested_service),
-          )}
-          trailing={isCheckbox ? checkbox : <Icon name="chevron-right" color="secondaryText" />}
-          style={styles.buyer}
-        />
-        <AppText numberOfLines={3}>{formatOrderItems(order.items)}</AppText>
-        {trackingProblem && (
-          <WrapRow>
-            <Badge
-              icon="alert-triangle"
-              tone="warning"
-              label={t(`tracking.${trackingProblem}.title`)}
-            />
-          </WrapRow>
+      <ListRow
+        icon={order.buyer_address?.country === 'US' ? 'map-pin' : 'globe'}
+        title={formatBuyer(order)}
+        subtitle={joinDetails(
+          order.buyer_address && formatDestination(order.buyer_address),
+          order.ships_via_hub && t('order.hub'),
+          order.requested_service && formatService(order.requested_service),
         )}
+        trailing={isCheckbox ? checkbox : <Icon name="chevron-right" color="secondaryText" />}
+        style={styles.buyer}
+      />
+      <View
+        style={[styles.items, { backgroundColor: selected ? colors.accentTint : colors.panel }]}
+      >
+        <AppText numberOfLines={3}>{formatOrderItems(order.items)}</AppText>
       </View>
+      {trackingProblem && (
+        <WrapRow>
+          <Badge
+            icon="alert-triangle"
+            tone="warning"
+            label={t(`tracking.${trackingProblem}.title`)}
+          />
+        </WrapRow>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: 0, borderWidth: BORDER_WIDTH },
-  head: {
-    justifyContent: 'space-between',
+  card: { padding: SPACING.lg - BORDER_WIDTH, borderWidth: BORDER_WIDTH },
+  header: { justifyContent: 'space-between' },
+  items: {
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
-    paddingLeft: SPACING.lg - BORDER_WIDTH,
-    paddingRight: SPACING.sm,
-    borderTopLeftRadius: RADIUS.card - BORDER_WIDTH,
-    borderTopRightRadius: RADIUS.card - BORDER_WIDTH,
+    borderRadius: RADIUS.button,
   },
-  body: { gap: SPACING.sm, padding: SPACING.lg - BORDER_WIDTH },
   buyer: { paddingVertical: 0 },
 });

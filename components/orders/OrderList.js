@@ -1,3 +1,4 @@
+import { findTrackingProblem } from '@parcelwren/rules/orders';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -53,7 +54,7 @@ export default function OrderList({ status, selection, sync, children }) {
   function handlePress(order) {
     if (selection.isActive) {
       selection.toggleOrder(order.id);
-    } else if (order.status === 'awaiting' && isOnline) {
+    } else if (order.status === 'awaiting' && isOnline && !findTrackingProblem(order)) {
       startOrderLabel(order);
     } else {
       navigation.navigate('Order', { id: order.id });

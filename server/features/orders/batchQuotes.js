@@ -39,7 +39,8 @@ function findProblem({ from, order, parcel }) {
 function convertToProblem(error) {
   const { message, fields = {} } = convertToApiError(error);
   const [field = ''] = Object.keys(fields);
-  if (field.startsWith('to.')) return { code: 'address', message };
+  if (field.startsWith('to.'))
+    return { code: 'address', message: 'Needs a change to the name or address.' };
   return { code: field === 'package_type' ? 'package' : 'quote', message };
 }
 

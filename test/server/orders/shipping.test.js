@@ -90,6 +90,14 @@ describe('buying an order’s label', () => {
     });
   }
 
+  test('a hub order gets a domestic label with the reference', async () => {
+    const seller = await createSeller(server);
+    const [order] = await addOrders(server, seller, { kind: 'hub' });
+    const { service, shipment } = await shipOrder(seller.client, order);
+    assert.equal(service, 'ground_advantage');
+    assert.match(shipment.to.company, /^Reference #/);
+  });
+
   test('succeeds while eBay is unavailable', async () => {
     const { client, orders } = await createSeller(server);
     faults.add({ service: 'ebay', mode: 'fail' });
