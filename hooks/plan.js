@@ -6,10 +6,11 @@ import { AppError } from '../services/errors';
 import { PERSISTED } from '../services/queryClient';
 import { useAccountMutation, useUser } from './account';
 
-export const RECEIPT_NOT_SENT_CODE = 'plans:receipt_not_sent';
-
+const RECEIPT_NOT_SENT_CODE = 'plans:receipt_not_sent';
 const PLAN_QUERY_KEY = ['plan'];
 const RECEIPT_REFUSAL_STATUSES = [409, 422];
+// In every other state the store still holds a subscription, so buying again could bill twice.
+const ENDED_STATES = ['expired', 'refunded'];
 
 export function usePlanOverview() {
   const { api } = useServices();
@@ -41,11 +42,14 @@ export function useOffer(overview) {
     queryFn: fetchProducts,
     enabled: isAvailable,
   });
-  const products = query.data ?? [];
+  const products = isAvailable ? (query.data ?? []) : [];
+  const subscription = overview?.subscription;
   return {
     store: billing.store,
     isAvailable,
+    canSubscribe: !subscription || ENDED_STATES.includes(subscription.state),
     products,
+    subscribedProduct: products.find(({ id }) => id === subscription?.product_id),
     selectedProduct: products.find(({ id }) => id === selectedId) ?? products[0],
     selectProduct,
     hasFailed: query.isLoadingError,
@@ -59,6 +63,8 @@ export function useSendReceipt() {
   const { mutateAsync } = useAccountMutation(useServices().api.sendReceipt);
   return async function sendReceipt(purchase) {
     const { user } = await mutateAsync(purchase);
+    // Invalidating alone would keep a first fetch that started before the receipt was stored.
+    await queryClient.cancelQueries({ queryKey: PLAN_QUERY_KEY });
     await queryClient.invalidateQueries({ queryKey: PLAN_QUERY_KEY });
     return user.plan;
   };
@@ -73,11 +79,9 @@ export function useStoreActions({ onSubscribed }) {
   const accountId = useUser().id;
   const sendReceipt = useSendReceipt();
 
-  async function buyProduct(productId) {
-    const { outcome, purchase } = await billing.buy({ productId, accountId });
-    if (!purchase) return outcome;
+  async function reportPurchase(purchase) {
     try {
-      return (await sendReceipt(purchase)) === 'plus' ? 'purchased' : 'pending';
+      return await sendReceipt(purchase);
     } catch (error) {
       if (RECEIPT_REFUSAL_STATUSES.includes(error.status)) throw error;
       // The store has charged the user; useReceiptRecovery sends the receipt again.
@@ -85,9 +89,16 @@ export function useStoreActions({ onSubscribed }) {
     }
   }
 
+  async function buyProduct(productId) {
+    const { outcome, purchase } = await billing.buy({ productId, accountId });
+    if (!purchase) return outcome;
+    const plan = await reportPurchase(purchase);
+    return plan === 'plus' ? 'purchased' : 'pending';
+  }
+
   async function restorePurchase() {
     const purchase = await billing.restore({ accountId });
-    const plan = purchase && (await sendReceipt(purchase));
+    const plan = purchase && (await reportPurchase(purchase));
     return plan === 'plus' ? 'restored' : 'nothing_to_restore';
   }
 
@@ -108,5 +119,6 @@ export function useStoreActions({ onSubscribed }) {
     pendingAction: mutation.isPending ? mutation.variables.action : null,
     outcome: mutation.data,
     error: mutation.error,
+    hasUnsentReceipt: mutation.error?.code === RECEIPT_NOT_SENT_CODE,
   };
 }

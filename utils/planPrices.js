@@ -1,3 +1,5 @@
+import { formatCents } from '@parcelwren/rules/money';
+
 const MONTHS_PER_PERIOD = { month: 1, year: 12 };
 
 /**
@@ -20,6 +22,11 @@ export function computeSavingPercent(product, products) {
   if (!monthlyProduct) return 0;
   const fullPriceCents = monthlyProduct.priceCents * MONTHS_PER_PERIOD[product.period];
   return Math.floor(((fullPriceCents - product.priceCents) * 100) / fullPriceCents);
+}
+
+/** "$50" for 5000, and "$7.50" for 750. */
+export function formatShortCents(cents) {
+  return formatCents(cents).replace(/\.00$/, '');
 }
 
 /** "5%" for 500. */

@@ -18,7 +18,7 @@ export default function PlansScreen({ navigation, route }) {
   const offer = useOffer(query.data);
   const actions = useStoreActions({
     onSubscribed() {
-      if (route.params?.returnTo) navigation.goBack();
+      if (route.params?.returnTo && navigation.isFocused()) navigation.goBack();
     },
   });
 
@@ -31,10 +31,10 @@ export default function PlansScreen({ navigation, route }) {
         {(overview) => (
           <>
             <SubscriptionNotice overview={overview} />
-            <PlanHero overview={overview} />
+            <PlanHero overview={overview} subscribedProduct={offer.subscribedProduct} />
             {overview.plan === 'plus' ? (
               <>
-                <SavingsSummary overview={overview} products={offer.products} />
+                <SavingsSummary overview={overview} product={offer.subscribedProduct} />
                 <ShippingNoticeSwitch />
               </>
             ) : (

@@ -1,11 +1,10 @@
-import { formatCents } from '@parcelwren/rules/money';
 import { PLANS } from '@parcelwren/rules/plans';
 import mapValues from 'lodash/mapValues';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/theme';
-import { formatBasisPoints } from '../../utils/planPrices';
+import { formatBasisPoints, formatShortCents } from '../../utils/planPrices';
 import AppText from '../AppText';
 import Card from '../Card';
 import Icon from '../Icon';
@@ -106,7 +105,7 @@ export default function PlanComparison({ overview: { plan, discount } }) {
         </View>
       </View>
       <AppText variant="caption" color="secondaryText">
-        {t('comparison.footnote', { cap: formatCents(discount.monthly_cap_cents) })}
+        {t('comparison.footnote', { cap: formatShortCents(discount.monthly_cap_cents) })}
       </AppText>
     </Card>
   );

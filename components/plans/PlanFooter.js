@@ -5,33 +5,34 @@ import Button from '../Button';
 import StoreActionResult from './StoreActionResult';
 import SubscribeButton from './SubscribeButton';
 
-// In these states the store still holds a subscription, so buying again could bill twice.
-const MANAGE_BUTTONS = {
-  active: { stringKey: 'manage', variant: 'tinted' },
-  cancelled: { stringKey: 'manage', variant: 'tinted' },
-  paused: { stringKey: 'manage', variant: 'tinted' },
-  pending: { stringKey: 'manage', variant: 'tinted' },
-  grace_period: { stringKey: 'updatePayment', variant: 'primary' },
-  billing_retry: { stringKey: 'updatePayment', variant: 'primary' },
-};
+const UNPAID_STATES = ['grace_period', 'billing_retry'];
 
-export default function PlanFooter({ overview: { plan, subscription }, offer, actions }) {
+function ManageButton({ subscription }) {
   const { t } = useTranslation('plans');
   const { links } = useServices();
-  const manageButton = MANAGE_BUTTONS[subscription?.state];
+  const isUnpaid = UNPAID_STATES.includes(subscription.state);
+  return (
+    <Button
+      variant={isUnpaid ? 'primary' : 'tinted'}
+      icon="external-link"
+      label={isUnpaid ? t('updatePayment') : t('manage')}
+      onPress={() => links.openUrl(MANAGE_SUBSCRIPTION_URLS[subscription.store])}
+    />
+  );
+}
+
+function MainAction({ overview, offer, actions }) {
+  const { t } = useTranslation();
+  if (!offer.canSubscribe) return <ManageButton subscription={overview.subscription} />;
+  if (actions.hasUnsentReceipt) return <Button label={t('retry')} onPress={actions.restore} />;
+  return <SubscribeButton offer={offer} actions={actions} />;
+}
+
+export default function PlanFooter({ overview, offer, actions }) {
   return (
     <>
-      <StoreActionResult plan={plan} outcome={actions.outcome} error={actions.error} />
-      {manageButton ? (
-        <Button
-          variant={manageButton.variant}
-          icon="external-link"
-          label={t(manageButton.stringKey)}
-          onPress={() => links.openUrl(MANAGE_SUBSCRIPTION_URLS[subscription.store])}
-        />
-      ) : (
-        <SubscribeButton offer={offer} actions={actions} />
-      )}
+      <StoreActionResult plan={overview.plan} actions={actions} />
+      <MainAction overview={overview} offer={offer} actions={actions} />
     </>
   );
 }

@@ -1,25 +1,29 @@
-import { formatCents } from '@parcelwren/rules/money';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/theme';
-import { formatDate } from '../../utils/format';
-import { formatBasisPoints } from '../../utils/planPrices';
+import { formatDate, joinDetails } from '../../utils/format';
+import { formatBasisPoints, formatShortCents } from '../../utils/planPrices';
 import AppText from '../AppText';
 import WrenMark from '../WrenMark';
 
 /** The offer for a free user, and the subscription's state for a subscriber. */
-export default function PlanHero({ overview: { plan, subscription, discount } }) {
+export default function PlanHero({
+  overview: { plan, subscription, discount },
+  subscribedProduct,
+}) {
   const { t } = useTranslation('plans');
   const { colors } = useTheme();
   const isSubscriber = plan === 'plus';
   const stringKey = isSubscriber ? subscription.state : 'offer';
+  const periodName =
+    isSubscriber && subscribedProduct && t(`products.${subscribedProduct.period}.name`);
   const values = isSubscriber
     ? { date: formatDate(subscription.expires_at), store: t(`stores.${subscription.store}`) }
     : {
         percent: formatBasisPoints(discount.basis_points),
-        cap: formatCents(discount.monthly_cap_cents),
+        cap: formatShortCents(discount.monthly_cap_cents),
       };
 
   return (
@@ -32,7 +36,7 @@ export default function PlanHero({ overview: { plan, subscription, discount } })
       <View style={styles.brand}>
         <WrenMark size={28} color="onGradient" />
         <AppText variant="strong" color="onGradient">
-          {t('productName')}
+          {joinDetails(t('productName'), periodName)}
         </AppText>
       </View>
       <AppText role="heading" aria-level={2} variant="hero" color="onGradient">

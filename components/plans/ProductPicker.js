@@ -3,9 +3,10 @@ import { computeSavingPercent } from '../../utils/planPrices';
 import Columns from '../Columns';
 import ProductOption from './ProductOption';
 
-export default function ProductPicker({ offer: { products, selectedProduct, selectProduct } }) {
+export default function ProductPicker({ offer }) {
   const { t } = useTranslation('plans');
-  if (products.length === 0) return null;
+  const { canSubscribe, products, selectedProduct, selectProduct } = offer;
+  if (!canSubscribe || products.length === 0) return null;
   return (
     <Columns role="radiogroup" aria-label={t('products.title')} minWidth={130}>
       {products.map((product) => (

@@ -2,7 +2,7 @@ import { formatCents } from '@parcelwren/rules/money';
 import { computeBreakEvenCents, SAVINGS_WINDOW_DAYS } from '@parcelwren/rules/plans';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { compareSavingWithCost } from '../../utils/planPrices';
+import { compareSavingWithCost, formatShortCents } from '../../utils/planPrices';
 import AppText from '../AppText';
 import Card from '../Card';
 import ListRow from '../ListRow';
@@ -61,7 +61,9 @@ export default function SavingsEstimate({ overview: { savings, discount }, produ
       )}
       {Boolean(breakEvenCents) && (
         <AppText variant="caption" color="secondaryText">
-          {t('estimate.breakEven', { amount: formatCents(breakEvenCents) })}
+          {t('estimate.breakEven', {
+            amount: formatShortCents(Math.ceil(breakEvenCents / 100) * 100),
+          })}
         </AppText>
       )}
     </Card>

@@ -10,16 +10,12 @@ import CapUsage from './CapUsage';
 import SavingsChart from './SavingsChart';
 
 /** A subscriber's savings so far, and whether the recent ones cover the price. */
-export default function SavingsSummary({
-  overview: { savings, discount, subscription },
-  products,
-}) {
+export default function SavingsSummary({ overview: { savings, discount, subscription }, product }) {
   const { t } = useTranslation('plans');
   // A test purchase earns no discount, which SubscriptionNotice explains.
   if (!discount.is_active) return null;
 
   const hasSavings = savings.total_cents > 0;
-  const product = products.find(({ id }) => id === subscription.product_id);
   const comparison = compareSavingWithCost(savings.recent.saved_cents, product);
 
   function describeRecentSavings() {

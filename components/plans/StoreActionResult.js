@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { RECEIPT_NOT_SENT_CODE } from '../../hooks/plan';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { describeError } from '../../locales';
 import ErrorNotice from '../ErrorNotice';
 import Notice from '../Notice';
 
-// An outcome shows only while the user has `plan`: a pending purchase can be approved on screen.
+// An outcome shows only on its `plans`: a pending purchase can be approved while it is on screen.
 const OUTCOMES = {
-  purchased: { plan: 'plus', tone: 'success' },
-  restored: { plan: 'plus', tone: 'success' },
-  pending: { plan: 'free', tone: 'info', icon: 'clock' },
-  cancelled: { plan: 'free', tone: 'neutral' },
-  nothing_to_restore: { tone: 'neutral' },
+  purchased: { plans: ['plus'], tone: 'success' },
+  restored: { plans: ['plus'], tone: 'success' },
+  pending: { plans: ['free'], tone: 'info', icon: 'clock' },
+  cancelled: { plans: ['free'], tone: 'neutral' },
+  nothing_to_restore: { plans: ['free', 'plus'], tone: 'neutral' },
 };
 
 function OutcomeNotice({ outcome }) {
@@ -22,11 +22,11 @@ function OutcomeNotice({ outcome }) {
 }
 
 /** The result of the latest Subscribe or Restore. */
-export default function StoreActionResult({ plan, outcome, error }) {
-  if (error) {
-    const hasRecovered = error.code === RECEIPT_NOT_SENT_CODE && plan === 'plus';
-    return hasRecovered ? null : <ErrorNotice error={error} />;
+export default function StoreActionResult({ plan, actions: { outcome, error, hasUnsentReceipt } }) {
+  if (hasUnsentReceipt) {
+    return plan === 'free' && <Notice tone="warning" message={describeError(error)} />;
   }
-  const isCurrent = outcome && (OUTCOMES[outcome].plan ?? plan) === plan;
-  return isCurrent ? <OutcomeNotice outcome={outcome} /> : null;
+  if (error) return <ErrorNotice error={error} />;
+  if (!outcome || !OUTCOMES[outcome].plans.includes(plan)) return null;
+  return <OutcomeNotice outcome={outcome} />;
 }

@@ -10,11 +10,6 @@ async function callStore(method, path, data) {
   return response.data;
 }
 
-async function getEntitlement({ accountId }) {
-  const { purchase } = await callStore('get', `/accounts/${accountId}/entitlement`);
-  return purchase;
-}
-
 /**
  * Billing against the App Store stand-in, whose receipts only the dev server trusts.
  *
@@ -29,7 +24,7 @@ export function createLocalBilling() {
     },
     buy: ({ productId, accountId }) =>
       callStore('post', `/accounts/${accountId}/purchases`, { productId }),
-    restore: getEntitlement,
-    getCurrentPlan: getEntitlement,
+    restore: ({ accountId }) => callStore('post', `/accounts/${accountId}/restore`),
+    getCurrentPlan: ({ accountId }) => callStore('get', `/accounts/${accountId}/entitlement`),
   };
 }

@@ -27,7 +27,7 @@ export function createDeviceRouter({ clock, faults, state, addSubscription, pres
 
   async function sendEntitlement(request, response) {
     const subscription = findEntitlement(request.params.accountId);
-    response.json({ purchase: subscription ? await presentPurchase(subscription) : null });
+    response.json(subscription ? await presentPurchase(subscription) : null);
   }
 
   async function buyProduct(request, response) {
@@ -60,5 +60,6 @@ export function createDeviceRouter({ clock, faults, state, addSubscription, pres
     .Router()
     .get('/products', interceptFaults('products'), (request, response) => response.json(PRODUCTS))
     .get('/accounts/:accountId/entitlement', interceptFaults('entitlement'), sendEntitlement)
+    .post('/accounts/:accountId/restore', interceptFaults('restore'), sendEntitlement)
     .post('/accounts/:accountId/purchases', interceptFaults('buy'), express.json(), buyProduct);
 }
