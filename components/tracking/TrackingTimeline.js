@@ -2,9 +2,9 @@ import { findDecidingScan } from '@parcelwren/rules/labelStatus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import AppText from '../AppText';
 import Button from '../Button';
 import SectionCard from '../SectionCard';
+import DeliveryOutlook from './DeliveryOutlook';
 import TimelineEvent from './TimelineEvent';
 
 const COLLAPSED_EVENT_COUNT = 3;
@@ -28,6 +28,7 @@ export default function TrackingTimeline({ label }) {
 
   return (
     <SectionCard icon="navigation" title={t('timeline.title')}>
+      <DeliveryOutlook label={label} />
       <View role="list">
         {visibleEvents.map((event, index) => (
           <TimelineEvent
@@ -39,11 +40,6 @@ export default function TrackingTimeline({ label }) {
           />
         ))}
       </View>
-      {label.status === 'ready' && (
-        <AppText variant="caption" color="secondaryText">
-          {t('timeline.awaitingScan')}
-        </AppText>
-      )}
       {isCollapsible && (
         <Button
           compact

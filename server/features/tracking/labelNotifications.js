@@ -55,11 +55,12 @@ export async function notifyScan(transaction, label, scan) {
   const { title, phrase } = messages[label.status_detail] ?? messages.default;
   const summary = `Your package to ${await describeRecipient(transaction, label)} ${phrase}.`;
   const isException = label.status === 'exception';
+  const needsExplanation = isException && !scan.status_detail;
   await enqueueLabelNotification(transaction, label, {
     // One package can have several exceptions, such as a missed delivery and then a return.
     topic: isException ? `exception:${scan.code}` : label.status,
     title,
-    body: isException ? `${summary} USPS says: ${scan.description}` : summary,
+    body: needsExplanation ? `${summary} USPS says: ${scan.description}` : summary,
   });
 }
 

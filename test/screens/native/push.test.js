@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { createPush } from '../../../services/push';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: jest.requireActual('expo-notifications').AndroidImportance,
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),

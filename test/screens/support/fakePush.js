@@ -1,30 +1,22 @@
-import { EventEmitter } from 'node:events';
-
-/** An in-memory Push. Tests set `permission` and `promptResult`, and call `tapNotification`. */
-export function createFakePush({ permission = 'undetermined', promptResult = 'granted' } = {}) {
-  const events = new EventEmitter();
-
-  function addListener(eventName, listener) {
-    events.on(eventName, listener);
-    return () => {
-      events.off(eventName, listener);
-    };
-  }
-
+/** An in-memory Push. Tests set `permission`, and `launchNotification` for a cold start by a tap. */
+export function createFakePush({ permission = 'undetermined' } = {}) {
   const push = {
     permission,
+    launchNotification: null,
     hasSystemBanner: true,
     getPermission: async () => push.permission,
     requestPermission: jest.fn(async () => {
-      push.permission = promptResult;
-      return promptResult;
+      push.permission = 'granted';
+      return push.permission;
     }),
     getToken: async () => 'ios:fake-token',
     showNotification: jest.fn(async () => push.permission === 'granted'),
-    onNotification: (listener) => addListener('received', listener),
-    onNotificationOpened: (listener) => addListener('opened', listener),
+    onNotification: () => jest.fn(),
+    onNotificationOpened(listener) {
+      if (push.launchNotification) listener(push.launchNotification);
+      return jest.fn();
+    },
     openSettings: jest.fn(),
-    tapNotification: (notification) => events.emit('opened', notification),
   };
   return push;
 }
