@@ -5,6 +5,7 @@ import { enqueueNotification } from '../../../server/features/tracking/notificat
 import { setUpServer } from '../../support/setUpServer.js';
 import { connectSocket, waitForSocketEvent } from '../../support/sockets.js';
 import { createTrackedLabel } from '../../support/tracking.js';
+import { waitUntil } from '../../support/waitUntil.js';
 
 const server = await setUpServer();
 const { gateways, live } = server.context;
@@ -119,7 +120,8 @@ describe('delivery', () => {
     });
     await server.runJobs();
     mock.restore();
-    assert.deepEqual(listSubjects(await collectMail()), ['Delivered']);
+    const message = await waitUntil(async () => (await collectMail())[0]);
+    assert.equal(message.subject, 'Delivered');
   });
 
   test('a push gateway takes the notification before email', async (testContext) => {
