@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
   },
   regular: { minHeight: 56, paddingHorizontal: SPACING.lg },
-  compact: { paddingHorizontal: SPACING.md },
+  compact: { paddingHorizontal: 10 },
   busy: { opacity: 0.85 },
 });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, SPACING } from '../constants/layout';
@@ -8,6 +8,9 @@ import Divider from './Divider';
 import OfflineBanner from './OfflineBanner';
 import ScreenHeader from './ScreenHeader';
 import ScrollArea from './ScrollArea';
+
+// On a shorter screen, a footer above the keyboard would leave no room for the field.
+const MIN_HEIGHT_FOR_STICKY_FOOTER = 700;
 
 /**
  * The frame of every screen: header, offline banner, content, and a `footer` that stays above the
@@ -24,6 +27,8 @@ export default function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { height, fontScale } = useWindowDimensions();
+  const isFooterSticky = Boolean(footer) && height / fontScale >= MIN_HEIGHT_FOR_STICKY_FOOTER;
   // On a tab, the tab bar already covers the bottom inset.
   const bottomInset = headerProps.isTab ? 0 : insets.bottom;
   const frame = {
@@ -40,7 +45,10 @@ export default function Screen({
       {!headerProps.isTab && <Divider />}
       <OfflineBanner />
       {scrolls ? (
-        <ScrollArea footerHeight={footer ? footerHeight : 0} refreshControl={refreshControl}>
+        <ScrollArea
+          footerHeight={isFooterSticky ? footerHeight : 0}
+          refreshControl={refreshControl}
+        >
           {children}
         </ScrollArea>
       ) : (
@@ -48,6 +56,7 @@ export default function Screen({
       )}
       {footer && (
         <KeyboardStickyView
+          enabled={isFooterSticky}
           offset={{ opened: bottomInset }}
           style={{ backgroundColor: colors.card, paddingBottom: bottomInset }}
         >

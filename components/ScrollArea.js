@@ -28,6 +28,7 @@ export default function ScrollArea({ footerHeight = 0, refreshControl, children 
       ref={scrollViewRef}
       bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       refreshControl={refreshControl}
       contentContainerStyle={styles.container}
     >

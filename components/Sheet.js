@@ -1,6 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Keyboard,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -45,10 +52,16 @@ export default function Sheet({
       animationOutTiming={isMotionReduced ? 1 : 200}
       backdropTransitionInTiming={isMotionReduced ? 1 : 250}
       backdropTransitionOutTiming={1}
-      backdropColor={colors.veil}
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={[styles.fill, { backgroundColor: colors.veil }]}
+          onPress={onClose}
+        />
+      }
       backdropOpacity={0.5}
       style={styles.modal}
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalWillShow={Keyboard.dismiss}
       onModalHide={onHidden}

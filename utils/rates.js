@@ -14,9 +14,11 @@ export function getCounterSavingCents(rate) {
 }
 
 /** Always worded as an estimate, never as a promise. */
-export function formatDeliveryEstimate({ est_days, est_delivery_date }) {
+export function formatDeliveryEstimate({ service, est_days, est_delivery_date }) {
   const date = est_delivery_date && formatCalendarDate(est_delivery_date);
   if (est_days && date) return i18n.t('ship:estimate.daysAndDate', { count: est_days, date });
   if (est_days) return i18n.t('ship:estimate.days', { count: est_days });
-  return date ? i18n.t('ship:estimate.date', { date }) : i18n.t('ship:estimate.none');
+  if (date) return i18n.t('ship:estimate.date', { date });
+  // USPS quotes no dates abroad, so these are the ranges that it advertises.
+  return i18n.t('ship:estimate.none', { context: service });
 }

@@ -12,7 +12,6 @@ import Chip from '../Chip';
 import ChipStrip from '../ChipStrip';
 import Columns from '../Columns';
 import FormField from '../FormField';
-import WrapRow from '../WrapRow';
 import CountryField from './CountryField';
 import PasteNotice from './PasteNotice';
 import RecipientPicker from './RecipientPicker';
@@ -79,7 +78,7 @@ export default function AddressFields({
 
   return (
     <>
-      <WrapRow>
+      <Columns minWidth="auto">
         <Button
           compact
           variant="tinted"
@@ -89,7 +88,7 @@ export default function AddressFields({
           onPress={pasteAddress}
         />
         {canPickRecipient && <RecipientPicker onPick={pickRecipient} />}
-      </WrapRow>
+      </Columns>
       <PasteNotice paste={paste} address={address} />
       <SuggestingField
         {...getFieldProps('name', { next: 'street1' })}

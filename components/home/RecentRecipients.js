@@ -55,7 +55,7 @@ export default function RecentRecipients() {
               onPress={() => startLabel({ to: recipient })}
             >
               <IconTile initials={getInitials(name)} size={54} />
-              <AppText variant="caption" align="center" numberOfLines={2}>
+              <AppText variant="caption" align="center" numberOfLines={3}>
                 {name}
               </AppText>
             </Touchable>
@@ -69,5 +69,5 @@ export default function RecentRecipients() {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -SPACING.lg, marginBottom: -SPACING.sm },
   tiles: { gap: SPACING.xs, paddingHorizontal: SPACING.lg },
-  tile: { alignItems: 'center', gap: SPACING.xs },
+  tile: { alignItems: 'center', gap: SPACING.xs, paddingBottom: SPACING.xs },
 });

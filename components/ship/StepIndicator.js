@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { CONTENT_COLUMN, RADIUS, SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/theme';
 import AppText from '../AppText';
@@ -54,6 +55,10 @@ function Step({ name, index, currentIndex, isLast }) {
 export default function StepIndicator({ steps, currentStep }) {
   const { t } = useTranslation('ship');
   const { colors } = useTheme();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  // The form and its suggestions need the room.
+  if (isKeyboardVisible) return null;
+
   const currentIndex = steps.indexOf(currentStep);
   return (
     <View style={{ backgroundColor: colors.card }}>
