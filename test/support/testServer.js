@@ -12,6 +12,7 @@ import { createPool } from '../../server/db/pool.js';
 import { createLogger } from '../../server/logger.js';
 import { buildWorkerOptions } from '../../server/worker.js';
 import { findFreePort } from './ports.js';
+import { waitUntil } from './waitUntil.js';
 
 export const TEST_PASSWORD = 'correct horse battery';
 
@@ -30,6 +31,13 @@ async function runQueuedJobs(context) {
   );
   await workerUtils.release();
   await runOnce(options);
+  // graphile-worker records a job's result after `runOnce` resolves.
+  await waitUntil(async () => {
+    const { rowCount } = await context.pool.query(
+      'select from graphile_worker.jobs where locked_at is not null',
+    );
+    return rowCount === 0;
+  });
 }
 
 /**

@@ -20,6 +20,24 @@ function listSmallTargets(page) {
     );
 }
 
+/** Text that runs past its own box or the screen's edge, outside rows that scroll sideways. */
+function listClippedText(page) {
+  return page.locator('[dir=auto]').evaluateAll((elements) => {
+    const scrollsSideways = (element) =>
+      element !== null &&
+      (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+    const isClipped = (element) =>
+      element.scrollWidth > element.clientWidth + 1 ||
+      element.getBoundingClientRect().right > document.body.clientWidth + 1;
+    return elements
+      .filter(
+        (element) => element.checkVisibility() && isClipped(element) && !scrollsSideways(element),
+      )
+      .map((element) => element.textContent)
+      .filter(Boolean);
+  });
+}
+
 async function saveScreenshots(page, name) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
@@ -30,7 +48,7 @@ async function saveScreenshots(page, name) {
   }
 }
 
-/** Checks the visible screen's accessibility. With SCREENSHOT_DIRECTORY set, also saves pictures. */
+/** Checks the visible screen's accessibility and layout. SCREENSHOT_DIRECTORY also saves pictures. */
 export async function checkScreen(page, name) {
   if (process.env.SCREENSHOT_DIRECTORY) await saveScreenshots(page, name);
   const { violations } = await new AxeBuilder({ page })
@@ -40,4 +58,5 @@ export async function checkScreen(page, name) {
   const descriptions = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`);
   expect.soft(descriptions, `axe violations on ${name}`).toEqual([]);
   expect.soft(await listSmallTargets(page), `small targets on ${name}`).toEqual([]);
+  expect.soft(await listClippedText(page), `clipped text on ${name}`).toEqual([]);
 }
