@@ -13,6 +13,7 @@ create table purchases (
   )),
   failure_code text,
   amount_cents integer not null check (amount_cents > 0),
+  discount_cents integer not null check (discount_cents >= 0),
   -- The deadline for payment and then, from state buying, for the answer from USPS.
   deadline_at timestamptz not null,
   -- When a worker may next claim the row: the end of the current lease or of a retry delay.
@@ -25,6 +26,8 @@ create table purchases (
   check ((failure_code is not null) = (state in ('voiding', 'failed')))
 );
 create index on purchases (user_id, created_at);
+-- The monthly cap bounds how many purchases a user has in this index.
+create index on purchases (user_id, created_at) where discount_cents > 0;
 create index on purchases (due_at) where due_at is not null;
 create index on purchases (user_id) where due_at is not null;
 

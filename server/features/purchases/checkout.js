@@ -65,7 +65,6 @@ async function storePurchase(context, transaction, { request, user, selections, 
   const now = context.clock.now();
   const firstRateExpiry = min(selections.map(({ rate }) => rate.expires_at));
   const deadlineAt = max([firstRateExpiry, addMinutes(now, MIN_PAYMENT_WINDOW_MINUTES)]);
-  const purchase = await insertPurchase(transaction, { ...request, amountCents, deadlineAt, now });
   const items = selections.map(({ rate, shipment }, index) => ({
     item_index: index,
     shipment_id: shipment.id,
@@ -74,6 +73,13 @@ async function storePurchase(context, transaction, { request, user, selections, 
     amount_cents: rate.amount_cents,
     discount_cents: rate.list_amount_cents - rate.amount_cents,
   }));
+  const purchase = await insertPurchase(transaction, {
+    ...request,
+    amountCents,
+    discountCents: sumBy(items, 'discount_cents'),
+    deadlineAt,
+    now,
+  });
   await insertItems(transaction, purchase.id, items);
   await insertPayment(transaction, {
     purchase,

@@ -15,7 +15,7 @@ export function listItems(database, purchaseId) {
   return queryRows(
     database,
     `select purchase_items.id, rate_ids[item_index + 1] as rate_id, shipment_id, order_id, label_id,
-       purchase_items.amount_cents, discount_cents, purchase_items.state,
+       purchase_items.amount_cents, purchase_items.discount_cents, purchase_items.state,
        purchase_items.failure_code
      from purchase_items join purchases on purchases.id = purchase_id
      where purchase_id = $1 order by item_index`,

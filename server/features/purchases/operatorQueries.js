@@ -40,7 +40,7 @@ export function listUnrecoveredPostage(database, since) {
        carrier_amount_cents as billed_cents, created_at
      from purchase_items item
        join purchases on purchases.id = purchase_id,
-       lateral (select item.amount_cents + discount_cents as quoted_cents) quote,
+       lateral (select item.amount_cents + item.discount_cents as quoted_cents) quote,
        lateral (select case
          when cancel_outcome in ('disputed', 'denied') then 'cancellation ' || cancel_outcome
          when cancel_due_at is not null and cancel_outcome is null then 'cancellation pending'

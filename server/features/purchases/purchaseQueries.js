@@ -4,13 +4,14 @@ import { queryRow, queryRows } from '../../db/queries.js';
 export const UNPAID_STATES = ['created', 'awaiting_payment', 'authorizing'];
 
 export function insertPurchase(database, purchase) {
-  const { userId, idempotencyKey, rateIds, labelFormat, amountCents, deadlineAt, now } = purchase;
+  const { userId, idempotencyKey, rateIds, labelFormat } = purchase;
+  const { amountCents, discountCents, deadlineAt, now } = purchase;
   return queryRow(
     database,
     `insert into purchases (user_id, idempotency_key, rate_ids, label_format, amount_cents,
-       deadline_at, due_at, created_at)
-     values ($1, $2, $3, $4, $5, $6, $7, $7) returning *`,
-    [userId, idempotencyKey, rateIds, labelFormat, amountCents, deadlineAt, now],
+       discount_cents, deadline_at, due_at, created_at)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $8) returning *`,
+    [userId, idempotencyKey, rateIds, labelFormat, amountCents, discountCents, deadlineAt, now],
   );
 }
 
