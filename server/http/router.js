@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import { authenticateRequest } from '../features/accounts/sessions.js';
 import { resolveAppUrl } from './appLinks.js';
-import { parseInput, parsePathParams } from './validation.js';
+import { assertBodyLimits, parseInput, parsePathParams } from './validation.js';
 
 /**
  * @typedef {object} Route One entry of the table that drives routing and the OpenAPI file.
@@ -32,6 +32,7 @@ export function getRouteAccess(route) {
 async function handleRequest(context, route, request, response) {
   const requiresUser = getRouteAccess(route) === 'user';
   const user = requiresUser ? await authenticateRequest(context, request) : undefined;
+  assertBodyLimits(request.body);
   const input = {
     params: route.params && parsePathParams(route.params, request.params),
     query: route.query && parseInput(route.query, request.query),

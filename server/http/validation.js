@@ -7,21 +7,25 @@ export const MAX_LIST_LENGTH = 1000;
 
 export const idParamsSchema = z.object({ id: z.guid() });
 
-// PostgreSQL rejects NUL in text and unpaired surrogates in jsonb.
-function sanitizeInput(value, depth = 0) {
-  if (typeof value === 'string') return value.replaceAll('\0', '').toWellFormed();
-  if (value === null || typeof value !== 'object') return value;
+/** Refuses a JSON body that exceeds MAX_NESTING_DEPTH or MAX_LIST_LENGTH. */
+export function assertBodyLimits(value, depth = 0) {
+  if (value === null || typeof value !== 'object') return;
   if (depth >= MAX_NESTING_DEPTH) {
     throw new ValidationError({ body: 'That request is nested too deeply.' });
   }
-  if (Array.isArray(value)) {
-    if (value.length > MAX_LIST_LENGTH) {
-      throw new ValidationError({ body: 'A list in that request is too long.' });
-    }
-    return value.map((entry) => sanitizeInput(entry, depth + 1));
+  if (Array.isArray(value) && value.length > MAX_LIST_LENGTH) {
+    throw new ValidationError({ body: 'A list in that request is too long.' });
   }
+  Object.values(value).forEach((entry) => assertBodyLimits(entry, depth + 1));
+}
+
+// PostgreSQL rejects NUL in text and unpaired surrogates in jsonb.
+function sanitizeInput(value) {
+  if (typeof value === 'string') return value.replaceAll('\0', '').toWellFormed();
+  if (value === null || typeof value !== 'object') return value;
+  if (Array.isArray(value)) return value.map(sanitizeInput);
   return Object.fromEntries(
-    Object.entries(value).map(([key, entry]) => [key, sanitizeInput(entry, depth + 1)]),
+    Object.entries(value).map(([key, entry]) => [key, sanitizeInput(entry)]),
   );
 }
 

@@ -96,7 +96,7 @@ test('a failed job logs its name and error', () => {
 });
 
 for (const [description, pattern] of Object.entries(FORBIDDEN_PATTERNS)) {
-  test(`no line holds a ${description}`, () => {
+  test(`no line holds any ${description}`, () => {
     assert.equal(
       server.logLines.find((line) => pattern.test(line)),
       undefined,
