@@ -13,21 +13,31 @@ function buildContainsPattern(substring) {
   return `%${substring.replace(/[%_\\]/g, '\\$&')}%`;
 }
 
-/** Parameters $1 to $7 of both search statements. */
+/** Parameters $1 to $7 of every search statement. */
 function buildValues({ userId, archived, status, cursor, substrings, limit }) {
   const patterns = substrings.map(buildContainsPattern);
   return [userId, archived, status, cursor?.createdAt, cursor?.id, patterns, limit];
 }
 
-/** Reads the covering index in order. A null `maxScannedRowCount` means no bound. */
-function scanNewestLabels(database, filter, maxScannedRowCount) {
+/** Reads the covering index in order until the page is full. */
+function scanAllLabels(database, filter) {
+  return queryRows(
+    database,
+    `select id, created_at from labels
+     where ${LIST_CONDITIONS} and search_text like all ($6) ${NEWEST_FIRST} limit $7`,
+    buildValues(filter),
+  );
+}
+
+/** Like `scanAllLabels`, but stops after RECENT_ROW_COUNT rows. */
+function scanRecentLabels(database, filter) {
   return queryRows(
     database,
     `select id, created_at from (
        select id, created_at, search_text from labels
-       where ${LIST_CONDITIONS} ${NEWEST_FIRST} limit $8) as newest
+       where ${LIST_CONDITIONS} ${NEWEST_FIRST} limit ${RECENT_ROW_COUNT}) as newest
      where search_text like all ($6) ${NEWEST_FIRST} limit $7`,
-    [...buildValues(filter), maxScannedRowCount],
+    buildValues(filter),
   );
 }
 
@@ -53,8 +63,8 @@ function searchNgramIndex(database, filter) {
  */
 export async function searchLabelRows(database, filter) {
   const hasNgram = filter.substrings.some((substring) => NGRAM_PATTERN.test(substring));
-  if (!hasNgram) return scanNewestLabels(database, filter, null);
-  const recentRows = await scanNewestLabels(database, filter, RECENT_ROW_COUNT);
+  if (!hasNgram) return scanAllLabels(database, filter);
+  const recentRows = await scanRecentLabels(database, filter);
   return recentRows.length === filter.limit ? recentRows : searchNgramIndex(database, filter);
 }
 
