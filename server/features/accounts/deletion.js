@@ -1,10 +1,13 @@
 import { enqueueJob } from '../../db/jobs.js';
 import { runTransaction } from '../../db/queries.js';
 import { ApiError } from '../../http/errors.js';
+import { deleteUserAddresses } from '../addresses/addressQueries.js';
 import { cancelUnpaidPurchases, hasPurchaseInProgress } from '../purchases/accountClosure.js';
 import { deleteLinksForEmail } from './linkQueries.js';
 import { deleteUserSessions } from './sessionQueries.js';
 import { anonymizeUser, deleteUser, lockUser } from './userQueries.js';
+
+const ERASURE_BATCH_SIZE = 3000;
 
 /** Runs `callback(transaction)` once no purchase of the user is under way, or throws a 409. */
 async function runWithoutPurchases(context, user, callback) {
@@ -33,9 +36,20 @@ export async function deleteAccount(context, user) {
   context.live.disconnectSessions(endedSessionIds);
 }
 
-/** Purchases, payments and refunds stay, without the user; everything else cascades. */
+/**
+ * Purchases, payments and refunds stay, without the user; everything else cascades. A large account
+ * takes several jobs, because shutdown waits for a running job.
+ */
 export async function eraseAccount(context, { userId }) {
-  await runWithoutPurchases(context, { id: userId }, (transaction) =>
-    deleteUser(transaction, userId),
-  );
+  await runWithoutPurchases(context, { id: userId }, async (transaction) => {
+    const deletedCount = await deleteUserAddresses(transaction, {
+      userId,
+      limit: ERASURE_BATCH_SIZE,
+    });
+    if (deletedCount === ERASURE_BATCH_SIZE) {
+      await enqueueJob(transaction, 'eraseAccount', { userId });
+    } else {
+      await deleteUser(transaction, userId);
+    }
+  });
 }

@@ -46,3 +46,12 @@ export function updateSavedRecipient(database, { userId, addressId, address, ver
 export async function deleteAddress(database, addressId) {
   await database.query('delete from addresses where id = $1', [addressId]);
 }
+
+/** Cascades to the addresses' shipments and labels. Returns the number of deleted addresses. */
+export async function deleteUserAddresses(database, { userId, limit }) {
+  const { rowCount } = await database.query(
+    'delete from addresses where id in (select id from addresses where user_id = $1 limit $2)',
+    [userId, limit],
+  );
+  return rowCount;
+}
