@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useServices } from '../contexts/services';
+import { removeDraft } from '../stores/drafts';
 import { getPurchaseAttempt } from '../stores/purchaseAttempt';
 import { PAYMENT_METHODS_KEY } from './paymentMethods';
 
@@ -22,7 +23,7 @@ export function useCompletedCount({ purchaseId, isBatch }) {
 }
 
 /** Resolves with the purchase, or with null when the attempt never reached the server. */
-async function completeAttempt(api, { purchaseId, idempotencyKey }) {
+export async function completeAttempt(api, { purchaseId, idempotencyKey }) {
   const id = purchaseId ?? (await api.findPurchases(idempotencyKey)).purchases[0]?.id;
   if (!id) return null;
   const { purchase } = await api.completePurchase(id);
@@ -68,4 +69,15 @@ export function useResumePurchase() {
   useEffect(() => {
     if (getPurchaseAttempt()) navigation.navigate('Purchasing');
   }, [navigation]);
+}
+
+/** Removes a draft whose purchase succeeded after the user left it. */
+export function useDraftCleanup({ id: draftId, purchaseId }) {
+  const { data } = usePurchase(purchaseId, { enabled: Boolean(purchaseId) });
+  const hasSucceeded = data?.purchase.status === 'succeeded';
+  useFocusEffect(
+    useCallback(() => {
+      if (hasSucceeded) removeDraft(draftId);
+    }, [hasSucceeded, draftId]),
+  );
 }

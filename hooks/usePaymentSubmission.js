@@ -2,7 +2,9 @@ import isEqual from 'lodash/isEqual';
 import uuid from 'react-native-uuid';
 import { useServices } from '../contexts/services';
 import { AppError } from '../services/errors.js';
+import { findDraft, setDraftPurchase } from '../stores/drafts';
 import { getPurchaseAttempt, setPurchaseAttempt } from '../stores/purchaseAttempt';
+import { completeAttempt } from './purchases';
 
 const EXPLAINED_DECLINE_CODES = [
   'insufficient_funds',
@@ -11,29 +13,46 @@ const EXPLAINED_DECLINE_CODES = [
   'invalid_card',
 ];
 
-/** Returns the payment to confirm, or null when the purchase is already past its card step. */
-async function createPurchase(api, { request, draftId, isBatch }) {
-  // Repeating the key of an unanswered attempt returns the same purchase instead of a second one.
-  const earlierAttempt = getPurchaseAttempt();
-  const attempt = isEqual(earlierAttempt?.request, request)
-    ? earlierAttempt
-    : { idempotencyKey: uuid.v4(), request, draftId, isBatch };
-  await setPurchaseAttempt(attempt);
+/**
+ * The user can leave a slow purchase and return to its draft, which is then quoted as a new
+ * shipment. The server cannot tell that from a second parcel, so the earlier purchase is settled
+ * first. Returns its id, unless it failed.
+ */
+async function findLivePurchaseId(api, draftId) {
+  const purchaseId = findDraft(draftId)?.purchaseId;
+  if (!purchaseId) return null;
+  const purchase = await completeAttempt(api, { purchaseId });
+  return purchase.status === 'failed' ? null : purchaseId;
+}
+
+/** Returns `{purchaseId, payment}`. `payment` is absent once the purchase is past its card step. */
+async function findOrCreatePurchase(api, { request, idempotencyKey, draftId, isBatch }) {
+  const livePurchaseId = await findLivePurchaseId(api, draftId);
+  if (livePurchaseId) return { purchaseId: livePurchaseId };
   try {
-    const { purchase, payment } = await api.createPurchase(request, attempt.idempotencyKey);
-    await setPurchaseAttempt({ ...attempt, purchaseId: purchase.id });
-    return purchase.awaiting_payment ? payment : null;
+    const { purchase, payment } = await api.createPurchase(request, idempotencyKey);
+    return { purchaseId: purchase.id, payment: purchase.awaiting_payment ? payment : undefined };
   } catch (error) {
-    if (error.code === 'already_purchased' && !isBatch) {
-      await setPurchaseAttempt({
-        ...attempt,
-        purchaseId: error.body.purchase_id,
-      });
-      return null;
-    }
+    if (error.code === 'already_purchased' && !isBatch)
+      return { purchaseId: error.body.purchase_id };
     if (error.status < 500) await setPurchaseAttempt(null);
     throw error;
   }
+}
+
+/** Stores the attempt, then its purchase. Returns the payment to confirm, if there is one. */
+async function startAttempt(api, { request, draftId, isBatch }) {
+  // Repeating the key of an unanswered request returns the same purchase instead of a second one.
+  const earlierAttempt = getPurchaseAttempt();
+  const isRepeat = isEqual(earlierAttempt?.request, request) && !earlierAttempt.purchaseId;
+  const attempt = isRepeat
+    ? earlierAttempt
+    : { idempotencyKey: uuid.v4(), request, draftId, isBatch };
+  await setPurchaseAttempt(attempt);
+  const { purchaseId, payment } = await findOrCreatePurchase(api, attempt);
+  setDraftPurchase(draftId, purchaseId);
+  await setPurchaseAttempt({ ...attempt, purchaseId });
+  return payment;
 }
 
 /** Ends an attempt in which no money was held, so that the next one takes a new key. */
@@ -75,7 +94,7 @@ export function usePaymentSubmission() {
   const services = useServices();
 
   return async function submitPayment(submission) {
-    const payment = await createPurchase(services.api, submission);
+    const payment = await startAttempt(services.api, submission);
     if (!payment) return true;
     const { outcome, challengeUrl, declineCode } = await authorizePayment(
       services,

@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import find from 'lodash/find';
 import { openDraft, useDraftsStore } from '../stores/drafts';
-import { buildDraft, listSteps, parseDraft } from '../utils/draft';
+import { buildDraft, listSteps, parseDraft, STEPS } from '../utils/draft';
 import { useUser } from './account';
 
-function findOrderDraft(orderId) {
-  return useDraftsStore
-    .getState()
-    .drafts.find((draft) => draft.isEdited && draft.orderId === orderId);
+// Shipping such a label again replaces it, so the new label belongs to the same order.
+const REPLACEABLE_STATUSES = ['failed', 'refund_requested', 'refunded'];
+
+/** The unfinished draft of the same order, unless the buyer's address has changed since. */
+function findOrderDraft({ orderId, prefilledRecipient }) {
+  if (!orderId) return undefined;
+  return find(useDraftsStore.getState().drafts, { isEdited: true, orderId, prefilledRecipient });
 }
 
 /** The ways into the label flow. */
@@ -21,7 +25,8 @@ export function useStartLabel() {
     const { routes } = stack.getState();
     const steps = listSteps(draft);
     const newRoutes = [
-      ...(replace ? routes.slice(0, -1) : routes),
+      // Every step edits the current draft, so those of an earlier one must go.
+      ...(replace ? routes.slice(0, -1) : routes).filter(({ name }) => !STEPS.includes(name)),
       ...steps.slice(0, steps.indexOf(lastStep) + 1).map((name) => ({ name })),
     ];
     stack.reset({ index: newRoutes.length - 1, routes: newRoutes });
@@ -30,18 +35,21 @@ export function useStartLabel() {
   return {
     /** @param {object} [prefill] See `buildDraft`. */
     startLabel(prefill = {}, options = {}) {
-      const orderDraft = prefill.order_id && findOrderDraft(prefill.order_id);
-      openSteps(orderDraft || buildDraft({ from: returnAddress, ...prefill }), 'Address', options);
+      const draft = buildDraft({ from: returnAddress, ...prefill });
+      openSteps(findOrderDraft(draft) ?? draft, 'Address', options);
     },
 
-    shipAgain({ shipment, service }) {
+    shipAgain({ shipment, service, status }) {
       const from = returnAddress ?? shipment.from;
-      const draft = buildDraft({ ...shipment, from, service, order_id: null });
+      const orderId = REPLACEABLE_STATUSES.includes(status) ? shipment.order_id : null;
+      const draft = buildDraft({ ...shipment, from, service, order_id: orderId });
       openSteps(draft, parseDraft(draft).incompleteStep ?? 'Checkout');
     },
 
     resumeDraft(draft) {
-      openSteps(draft, draft.lastStep);
+      // The order may have been canceled or readdressed meanwhile.
+      if (draft.orderId) navigation.navigate('Order', { id: draft.orderId });
+      else openSteps(draft, draft.lastStep);
     },
   };
 }

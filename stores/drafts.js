@@ -32,6 +32,14 @@ export function setLastStep(draftId, lastStep) {
   mergeIntoDraft(draftId, { lastStep });
 }
 
+export function setDraftPurchase(draftId, purchaseId) {
+  mergeIntoDraft(draftId, { purchaseId });
+}
+
+export function findDraft(draftId) {
+  return useDraftsStore.getState().drafts.find(({ id }) => id === draftId);
+}
+
 export function removeDraft(draftId) {
   useDraftsStore.setState(({ drafts }) => ({ drafts: drafts.filter(({ id }) => id !== draftId) }));
 }

@@ -11,6 +11,8 @@ import { buildAddressValues } from './addressForm';
 import { buildCustomsValues, customsFormSchema } from './customsForm';
 import { buildPackageValues, packageFormSchema } from './packageForm';
 
+export const STEPS = ['Address', 'Package', 'Customs', 'Rates', 'Checkout'];
+
 export const addressStepSchema = z.object({
   from: senderSchema,
   to: addressSchema,
@@ -29,6 +31,7 @@ export function buildDraft(prefill) {
     lastStep: 'Address',
     orderId: prefill.order_id ?? null,
     orderSummary: prefill.order_summary ?? null,
+    prefilledRecipient: buildAddressValues(prefill.to),
     addresses: {
       from: buildAddressValues(prefill.from),
       to: buildAddressValues(prefill.to),
@@ -45,6 +48,7 @@ export function buildDraft(prefill) {
       media_mail_eligible: prefill.media_mail_eligible ?? false,
     },
     service: prefill.service ?? null,
+    purchaseId: null,
   };
 }
 
@@ -52,7 +56,7 @@ export function buildDraft(prefill) {
 export function listSteps(draft) {
   const addresses = addressStepSchema.safeParse(draft.addresses).data;
   const hasCustoms = addresses && requiresCustoms(addresses);
-  return ['Address', 'Package', ...(hasCustoms ? ['Customs'] : []), 'Rates', 'Checkout'];
+  return STEPS.filter((step) => step !== 'Customs' || hasCustoms);
 }
 
 /** The step that holds a shipment field such as "to.postal_code". */

@@ -5,6 +5,7 @@ import AddressReviewSheet from '../../components/address/AddressReviewSheet';
 import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
 import FormSwitch from '../../components/FormSwitch';
+import InputLock from '../../components/InputLock';
 import SectionCard from '../../components/SectionCard';
 import OrderNotice from '../../components/ship/OrderNotice';
 import SenderCard from '../../components/ship/SenderCard';
@@ -32,16 +33,18 @@ export default function AddressScreen({ draft }) {
   return (
     <StepScreen draft={draft} footer={footer}>
       <OrderNotice draft={draft} />
-      <SenderCard form={form} sender={sender} />
-      <SectionCard icon="map-pin" title={t('to')}>
-        <AddressFields
-          canPickRecipient
-          form={form}
-          prefix="to."
-          nearZipCode={normalizeZipCode(sender.postal_code)?.slice(0, 5)}
-        />
-        <FormSwitch form={form} name="saveRecipient" title={t('saveRecipient')} />
-      </SectionCard>
+      <InputLock isLocked={isSubmitting}>
+        <SenderCard form={form} sender={sender} />
+        <SectionCard icon="map-pin" title={t('to')}>
+          <AddressFields
+            canPickRecipient
+            form={form}
+            prefix="to."
+            nearZipCode={normalizeZipCode(sender.postal_code)?.slice(0, 5)}
+          />
+          <FormSwitch form={form} name="saveRecipient" title={t('saveRecipient')} />
+        </SectionCard>
+      </InputLock>
       <AddressReviewSheet review={review} />
     </StepScreen>
   );

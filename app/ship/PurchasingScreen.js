@@ -1,7 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import * as Haptics from 'expo-haptics';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import LoadingState from '../../components/LoadingState';
@@ -12,18 +13,19 @@ import { removeDraft } from '../../stores/drafts';
 import { getPurchaseAttempt, setPurchaseAttempt } from '../../stores/purchaseAttempt';
 import RedirectHome from '../navigation/RedirectHome';
 
+/** Going back would return to a Pay button while this payment is still running. */
+function blockAndroidBack() {
+  if (Platform.OS !== 'android') return undefined;
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+  return () => subscription.remove();
+}
+
 function PurchaseProgress({ attempt, onLeave }) {
   const { t } = useTranslation('ship', { keyPrefix: 'purchasing' });
   const completedCount = useCompletedCount(attempt);
   const count = attempt.request.rate_ids.length;
 
-  // Android's back button would return to a Pay button while this payment is still running.
-  useEffect(() => {
-    Keyboard.dismiss();
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => subscription.remove();
-  }, []);
+  useFocusEffect(blockAndroidBack);
 
   return (
     <LoadingState
@@ -56,11 +58,7 @@ function PurchaseStatus({ attempt, navigation }) {
   }, [isSettled, hasSucceeded, purchase, attempt, navigation]);
 
   function leaveToLabels() {
-    // Once the label is listed, a leftover draft would invite buying it twice.
-    if (purchase?.labels.length > 0) {
-      setPurchaseAttempt(null);
-      removeDraft(attempt.draftId);
-    }
+    setPurchaseAttempt(null);
     navigation.popTo('Home', { screen: 'LabelsTab' });
   }
 

@@ -2,6 +2,7 @@ import { formatAddressee } from '@parcelwren/rules/addressText';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
+import { useDraftCleanup } from '../../hooks/purchases';
 import { useStartLabel } from '../../hooks/useStartLabel';
 import { removeDraft, useDraftsStore } from '../../stores/drafts';
 import DeleteButton from '../DeleteButton';
@@ -12,6 +13,7 @@ import SectionTitle from '../SectionTitle';
 function DraftRow({ draft }) {
   const { t } = useTranslation('home');
   const { resumeDraft } = useStartLabel();
+  useDraftCleanup(draft);
   const name = formatAddressee(draft.addresses.to) || t('drafts.untitled');
   return (
     <View style={styles.row}>

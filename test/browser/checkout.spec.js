@@ -119,3 +119,21 @@ test('tapping Pay again after a lost reply charges once', async ({ page, server 
   await expect(getScreenTitle(page, 'Label ready')).toBeVisible();
   expect(listPaymentStatuses(server)).toEqual(['succeeded']);
 });
+
+test('paying a draft again after leaving its slow purchase charges once', async ({
+  page,
+  server,
+}) => {
+  server.standIns.faults.add({ service: 'usps', operation: 'label', mode: 'fail' });
+  await fillCard(page);
+  await page.getByRole('switch', { name: /Save this card/ }).click();
+  await getPayButton(page).click();
+  await getButton(page, 'Go to My Labels').click();
+  await page.getByRole('tab', { name: 'Ship' }).click();
+  await page.getByRole('button', { name: /Continue from Checkout/ }).click();
+  server.standIns.faults.clear();
+  await server.advanceClock(60);
+
+  await payWithNewCard(page);
+  expect(listPaymentStatuses(server)).toEqual(['succeeded']);
+});

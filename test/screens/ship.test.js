@@ -152,6 +152,23 @@ describe('Checkout', () => {
   });
 });
 
+describe('Ship again on an order’s label', () => {
+  const ORDER_ID = '6f1f0c0e-4c0b-4c53-9d0a-2b1f3c4d5e6f';
+
+  test.each([
+    ['failed', ORDER_ID],
+    ['delivered', null],
+  ])('a %s label gives the order id %s', async (status, expectedOrderId) => {
+    const { fakeApi, launch } = await createPhone();
+    await buyLabelThrough(fakeApi, { order_id: ORDER_ID });
+    fakeApi.getAccount().labels[0].status = status;
+    launch();
+    await press(/^Ship again/);
+    await screen.findByRole('button', { name: /^Pay \$/ });
+    expect(fakeApi.getAccount().quotes.at(-1).shipment.order_id).toBe(expectedOrderId);
+  });
+});
+
 describe('the session', () => {
   test('a wrong password shows inline', async () => {
     (await createPhone({ signedIn: false })).launch();
