@@ -26,6 +26,7 @@ export default function ScrollArea({ footerHeight = 0, refreshControl, children 
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
+      tabIndex={0}
       bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

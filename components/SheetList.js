@@ -9,6 +9,7 @@ export default function SheetList(props) {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       initialNumToRender={16}
       ItemSeparatorComponent={Divider}
       ListEmptyComponent={<EmptyState icon="search" tone="neutral" title={t('noMatches')} />}

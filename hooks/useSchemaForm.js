@@ -4,6 +4,7 @@ import has from 'lodash/has';
 import isEqual from 'lodash/isEqual';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 /** Calls `listener(values)` with a copy of the values whenever they differ from the last ones. */
 export function subscribeToValues(form, listener) {
@@ -48,6 +49,7 @@ export function useSchemaForm({ schema, defaultValues, onSubmit }) {
   }
 
   async function submitValues(values) {
+    Keyboard.dismiss();
     try {
       await onSubmit(values);
     } catch (failure) {

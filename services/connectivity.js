@@ -1,29 +1,55 @@
 import NetInfo from '@react-native-community/netinfo';
+import axios from 'axios';
 
-function getStatus({ isConnected, isInternetReachable }) {
-  if (isConnected === false) return 'deviceOffline';
-  if (typeof isInternetReachable !== 'boolean') return null;
-  return isInternetReachable ? 'online' : 'serverUnreachable';
-}
+const HEALTH_TIMEOUT_MS = 15_000;
+const ONLINE_POLL_MS = 60_000;
+const OFFLINE_POLL_MS = 3000;
 
-/** Reachability means our own health route; NetInfo would otherwise poll a third party. */
+/** Reports 'online', 'deviceOffline' or 'serverUnreachable', by asking our own health route. */
 export function createConnectivity({ apiUrl }) {
-  NetInfo.configure({
-    useNativeReachability: false,
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async (response) => response.status === 200,
-    reachabilityShortTimeout: 3000,
-    reachabilityLongTimeout: 60_000,
-    reachabilityRequestTimeout: 15_000,
-  });
+  // NetInfo's own probe polls a third party, and Android overrides its result with the system's.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  let pendingProbe = null;
+
+  /** Concurrent callers share one request. */
+  function probeServer() {
+    pendingProbe ??= axios
+      .head(`${apiUrl}/health`, { timeout: HEALTH_TIMEOUT_MS })
+      .then(
+        () => 'online',
+        () => 'serverUnreachable',
+      )
+      .finally(() => (pendingProbe = null));
+    return pendingProbe;
+  }
 
   return {
-    /** Calls `listener(status)` on each settled status, and returns an unsubscribe function. */
+    /** Calls `listener(status)` after each check, and returns an unsubscribe function. */
     subscribe(listener) {
-      return NetInfo.addEventListener((state) => {
-        const status = getStatus(state);
-        if (status) listener(status);
+      let latestCheckId = 0;
+      let pollTimer;
+
+      function discardPendingCheck() {
+        latestCheckId += 1;
+        clearTimeout(pollTimer);
+      }
+
+      const unsubscribe = NetInfo.addEventListener(async ({ isConnected }) => {
+        discardPendingCheck();
+        const checkId = latestCheckId;
+        const status = isConnected === false ? 'deviceOffline' : await probeServer();
+        if (checkId !== latestCheckId) return;
+        listener(status);
+        pollTimer = setTimeout(
+          NetInfo.refresh,
+          status === 'online' ? ONLINE_POLL_MS : OFFLINE_POLL_MS,
+        );
       });
+
+      return () => {
+        discardPendingCheck();
+        unsubscribe();
+      };
     },
     recheck: () => NetInfo.refresh(),
   };

@@ -10,12 +10,13 @@ import Button from '../Button';
 import Card from '../Card';
 import ConfirmSheet from '../ConfirmSheet';
 import ErrorNotice from '../ErrorNotice';
+import InputLock from '../InputLock';
 import Screen from '../Screen';
 import AddressFields from './AddressFields';
 import AddressReviewSheet from './AddressReviewSheet';
 
 /** A screen that edits one address, checks it with the carrier, saves it and goes back. */
-export default function AddressEditor({ title, actions, address, isSender = false, onSave }) {
+export default function AddressEditor({ title, renderActions, address, isSender = false, onSave }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -31,6 +32,10 @@ export default function AddressEditor({ title, actions, address, isSender = fals
     const reviewedAddress = await review.reviewAddress(typedAddress, isSender ? 'from' : 'to');
     if (!reviewedAddress) return;
     await onSave(reviewedAddress);
+    closeEditor();
+  }
+
+  function closeEditor() {
     guard.allowLeaving();
     if (navigation.isFocused()) navigation.goBack();
   }
@@ -42,10 +47,12 @@ export default function AddressEditor({ title, actions, address, isSender = fals
     </>
   );
   return (
-    <Screen title={title} actions={actions} footer={footer}>
-      <Card>
-        <AddressFields form={form} isSender={isSender} />
-      </Card>
+    <Screen title={title} actions={renderActions?.(closeEditor)} footer={footer}>
+      <InputLock isLocked={isSubmitting}>
+        <Card>
+          <AddressFields form={form} isSender={isSender} />
+        </Card>
+      </InputLock>
       <AddressReviewSheet review={review} />
       <ConfirmSheet
         visible={guard.isAsking}

@@ -5,7 +5,7 @@ import FormField from '../FormField';
 import FormSwitch from '../FormSwitch';
 import CvcField from './CvcField';
 
-export default function CardFields({ form }) {
+export default function CardFields({ form, onStartTyping }) {
   const { t } = useTranslation('payment');
   return (
     <>
@@ -17,6 +17,7 @@ export default function CardFields({ form }) {
         inputMode="numeric"
         autoComplete="cc-number"
         formatText={formatCardNumber}
+        onFocus={onStartTyping}
       />
       <Columns>
         <FormField

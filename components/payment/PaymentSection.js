@@ -29,7 +29,9 @@ function PaymentMethods({ checkout }) {
         <ChoiceRow title={t('wallet')} {...getChoiceProps('wallet')} />
       )}
       <ChoiceRow title={t('newCard')} {...getChoiceProps('newCard')} />
-      {methodId === 'newCard' && <CardFields form={form} />}
+      {methodId === 'newCard' && (
+        <CardFields form={form} onStartTyping={() => chooseMethod('newCard')} />
+      )}
     </>
   );
 }

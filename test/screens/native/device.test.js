@@ -1,6 +1,9 @@
+import NetInfo from '@react-native-community/netinfo';
+import axios from 'axios';
 import * as Linking from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 import * as WebBrowser from 'expo-web-browser';
+import { createConnectivity } from '../../../services/connectivity';
 import { createLinks } from '../../../services/links';
 import { sessionStorage } from '../../../services/sessionStorage';
 
@@ -47,5 +50,32 @@ describe('deep links', () => {
       'https://bank.example',
       'parcelwren://payment-return',
     );
+  });
+});
+
+describe('connectivity', () => {
+  function checkStatus(networkState) {
+    return new Promise((resolve) => {
+      const unsubscribe = createConnectivity({ apiUrl: 'https://api.example' }).subscribe(
+        (status) => {
+          resolve(status);
+          setImmediate(unsubscribe);
+        },
+      );
+      NetInfo.addEventListener.mock.lastCall[0](networkState);
+    });
+  }
+
+  test('a network that the system has not validated is online when our server answers', async () => {
+    jest.spyOn(axios, 'head').mockResolvedValue({ status: 200 });
+    expect(await checkStatus({ isConnected: true, isInternetReachable: false })).toBe('online');
+  });
+
+  test('a working network without our server is told apart from no network', async () => {
+    jest.spyOn(axios, 'head').mockRejectedValue(new Error('Network Error'));
+    expect(await checkStatus({ isConnected: true, isInternetReachable: true })).toBe(
+      'serverUnreachable',
+    );
+    expect(await checkStatus({ isConnected: false })).toBe('deviceOffline');
   });
 });
