@@ -17,13 +17,19 @@ const CUSTOMS_CONTENT_TYPES = {
 const CANADA_EXEMPTION = 'NO EEI 30.36';
 const LOW_VALUE_EXEMPTION = 'NO EEI 30.37(a)';
 
+// USPS refuses a line that weighs 0.
+const MIN_LINE_POUNDS = 0.00001;
+
 /**
  * Returns each line's total weight in pounds. Rounding can lift the sum above `packagePounds`,
  * which USPS refuses (160021), so any excess is subtracted from the heaviest line.
  */
 function computeLineWeights(items, packagePounds) {
   const weights = items.map((item) =>
-    ceil((item.quantity * item.weight_oz) / OUNCES_PER_POUND, POUND_PRECISION),
+    Math.max(
+      ceil((item.quantity * item.weight_oz) / OUNCES_PER_POUND, POUND_PRECISION),
+      MIN_LINE_POUNDS,
+    ),
   );
   const excess = Math.max(0, sum(weights) - packagePounds);
   const maxWeight = Math.max(...weights);

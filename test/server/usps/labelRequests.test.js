@@ -109,6 +109,12 @@ test('rounded line weights never add up to more than the package', () => {
   );
 });
 
+test('a line weight that underflows is declared above zero', () => {
+  const customs = buildCustoms({ quantity: 1, weight_oz: Number.MIN_VALUE });
+  const [line] = buildBody({ ...TO_CANADA, customs }).customsForm.contents;
+  assert.equal(line.itemTotalWeight, 0.00001);
+});
+
 test('a form without an ITN cites the low-value exemption', () => {
   assert.equal(buildBody(TO_MILITARY).customsForm.AESITN, 'NO EEI 30.37(a)');
 });
