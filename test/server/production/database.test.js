@@ -77,13 +77,14 @@ describe('two servers on a private PostgreSQL cluster', { skip, timeout: 180_000
     await Promise.all([completion, sleep(CARRIER_DELAY_MS)]);
   }
 
+  async function runSql(sql) {
+    const args = ['--tuples-only', `--command=${sql}`, cluster.getDatabaseUrl('parcelwren')];
+    const { stdout } = await runPostgresProgram('psql', args);
+    return stdout;
+  }
+
   async function countLockedJobs() {
-    const { stdout } = await runPostgresProgram('psql', [
-      '--tuples-only',
-      '--command=select count(*) from graphile_worker.jobs where locked_at is not null',
-      cluster.getDatabaseUrl('parcelwren'),
-    ]);
-    return Number(stdout);
+    return Number(await runSql('select count(locked_at) from graphile_worker.jobs'));
   }
 
   before(async () => {
@@ -152,6 +153,8 @@ describe('two servers on a private PostgreSQL cluster', { skip, timeout: 180_000
       assert.ok((await change).resources);
     });
     await testContext.test('lets the interrupted purchase finish with one label', async () => {
+      // Ends the interrupted worker's lease instead of waiting for it.
+      await runSql('update purchases set due_at = now() where due_at is not null');
       const purchase = await checkout.completePurchase();
       assert.equal(purchase.status, 'succeeded');
       assert.equal(checkout.getSwitchPayment().amount_received, purchase.amount_cents);
