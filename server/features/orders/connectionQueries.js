@@ -59,6 +59,15 @@ export function revokeConnection(database, { userId, connectionId }) {
   );
 }
 
+/** Returns null when the store has been connected again or deleted. */
+export function lockRevokedConnection(transaction, connectionId) {
+  return queryRow(
+    transaction,
+    `select id from store_connections where id = $1 and status = 'revoked' for no key update`,
+    [connectionId],
+  );
+}
+
 export function claimDueConnections(database, { now, nextSyncAt, limit }) {
   return queryRows(
     database,

@@ -1,4 +1,5 @@
 import { addMinutes } from '@parcelwren/rules/time';
+import { enqueueJob } from '../../db/jobs.js';
 import { runTransaction } from '../../db/queries.js';
 import { ApiError, NotFoundError } from '../../http/errors.js';
 import { generateToken, hashToken } from '../accounts/secrets.js';
@@ -9,7 +10,7 @@ import {
   insertAuthorization,
   setClaimCode,
 } from './authorizationQueries.js';
-import { revokeConnection, upsertConnection } from './connectionQueries.js';
+import { lockRevokedConnection, revokeConnection, upsertConnection } from './connectionQueries.js';
 import { decryptJson, encryptJson } from './encryption.js';
 import { deleteOrdersWithoutShipments } from './erasureQueries.js';
 import { resumeTrackingUploads } from './trackingUploads.js';
@@ -91,15 +92,23 @@ export async function claimConnection(context, user, claimCode) {
   return store;
 }
 
-/**
- * Orders with a shipment stay, hidden: they prevent a second label after a reconnection, and lead
- * a buyer's deletion notice to the address on the label.
- */
+/** Hides the store's orders at once. A job deletes them, which takes seconds for a large store. */
 export async function disconnectStore({ pool, live }, user, connectionId) {
   await runTransaction(pool, async (transaction) => {
     const connection = await revokeConnection(transaction, { userId: user.id, connectionId });
     if (!connection) throw new NotFoundError('We couldn’t find that store.');
-    await deleteOrdersWithoutShipments(transaction, connectionId);
+    await enqueueJob(transaction, 'deleteDisconnectedOrders', { connectionId });
   });
   live.publishChange(user.id, 'orders');
+}
+
+/**
+ * Orders with a shipment stay, hidden: they prevent a second label after a reconnection, and lead
+ * a buyer's deletion notice to the address on the label.
+ */
+export function deleteDisconnectedOrders({ pool }, { connectionId }) {
+  return runTransaction(pool, async (transaction) => {
+    const connection = await lockRevokedConnection(transaction, connectionId);
+    if (connection) await deleteOrdersWithoutShipments(transaction, connectionId);
+  });
 }

@@ -1,4 +1,5 @@
 import { deleteExpiredAuthorizations } from './authorizationQueries.js';
+import { deleteDisconnectedOrders } from './connections.js';
 import { eraseBuyer } from './erasure.js';
 import { orderRoutes } from './routes.js';
 import { storeRoutes } from './storeRoutes.js';
@@ -7,7 +8,7 @@ import { uploadTracking } from './trackingUploads.js';
 
 export const ordersFeature = {
   routes: [...storeRoutes, ...orderRoutes],
-  jobs: { uploadTracking, eraseBuyer },
+  jobs: { uploadTracking, eraseBuyer, deleteDisconnectedOrders },
   sweeps: {
     syncDueStores,
     deleteExpiredStoreAuthorizations: ({ pool, clock }) =>

@@ -97,6 +97,22 @@ describe('connecting a store', () => {
     assert.equal((await connectStore(client, { username: store.username })).orders.length, 2);
   });
 
+  test('a job deletes the unshipped orders of a disconnected store', async () => {
+    const { client, store } = await createSeller(server);
+    await client.delete(`/v1/stores/${store.id}`);
+    await server.runJobs();
+    const sql = 'select from orders where connection_id = $1';
+    assert.equal((await server.pool.query(sql, [store.id])).rowCount, 0);
+  });
+
+  test('a store that is connected again before that job runs keeps its orders', async () => {
+    const { client, store } = await createSeller(server);
+    await client.delete(`/v1/stores/${store.id}`);
+    await connectStore(client, { username: store.username });
+    await server.runJobs();
+    assert.equal((await client.get('/v1/orders')).body.orders.length, 2);
+  });
+
   test('another user’s store and order are 404', async () => {
     const { store, orders } = await createSeller(server);
     const otherClient = await server.signUp();
