@@ -52,8 +52,9 @@ export function usesZipCode(countryCode) {
 
 /** Keeps the digits and a leading "+". Text that is not a phone number is returned unchanged. */
 function normalizePhone(text) {
+  // Drops a caption before or after the number, an extension, and the "(0)" of a trunk prefix.
   const number = foldText(text).replace(
-    /^(tel|phone|ph)\b\W*?(?=[+(\d])|(ext\.?|x|#) ?\d+$|\(0\)/g,
+    /^[a-z]+[.:]? |\([a-z]+\)$|(ext[.:]?|x|#) ?\d+$|\(0\)/g,
     '',
   );
   if (!/^[\d+()./ -]*\d[()./ -]*$/.test(number)) return text;
@@ -115,19 +116,24 @@ function findForeignPostalCodeError({ postal_code, country }) {
   return findPrintError(postal_code, MAX_POSTAL_CODE_LENGTH);
 }
 
+/** Punctuation alone does not fill a required line. */
+function hasContent(text) {
+  return /[\p{L}\p{N}]/u.test(transliterateText(text));
+}
+
 function findAddressErrors(address) {
   const { name, company, street1, street2, city, country, phone, email } = address;
   const isDomestic = country === 'US';
   return {
-    name: transliterateText(name + company)
+    name: hasContent(name + company)
       ? findPrintError(name, MAX_LINE_LENGTH)
       : 'Enter a name or a company.',
     company: findPrintError(company, MAX_LINE_LENGTH),
-    street1: transliterateText(street1)
+    street1: hasContent(street1)
       ? findPrintError(street1, MAX_LINE_LENGTH)
       : 'Enter the street address.',
     street2: findPrintError(street2, MAX_LINE_LENGTH),
-    city: transliterateText(city) ? findPrintError(city, MAX_CITY_LENGTH) : 'Enter the city.',
+    city: hasContent(city) ? findPrintError(city, MAX_CITY_LENGTH) : 'Enter the city.',
     region: isDomestic ? findUsRegionError(address) : findForeignRegionError(address),
     postal_code: isDomestic ? findZipCodeError(address) : findForeignPostalCodeError(address),
     country: !findCountryCode(country) && 'Choose a country.',

@@ -1,7 +1,8 @@
 import isoCountries from 'i18n-iso-countries/index.js';
+import once from 'lodash/once.js';
 import { postcodeValidator, postcodeValidatorExistsForCountry } from 'postcode-validator';
 import englishNames from './englishCountryNames.cjs';
-import { transliterateText } from './text.js';
+import { foldText, transliterateText } from './text.js';
 
 isoCountries.registerLocale(englishNames);
 
@@ -38,6 +39,12 @@ const COMMON_NAMES = {
   VI: 'US Virgin Islands', VG: 'British Virgin Islands',
 };
 
+const OTHER_NAMES = {
+  GB: ['England', 'Scotland', 'Wales', 'Northern Ireland'],
+  NL: ['Holland'],
+  DE: ['Deutschland'],
+};
+
 export function getCountryName(countryCode) {
   return COMMON_NAMES[countryCode] ?? isoCountries.getName(countryCode, 'en');
 }
@@ -47,6 +54,7 @@ export function listCountryNames(countryCode) {
   return [
     getCountryName(countryCode),
     ...isoCountries.getName(countryCode, 'en', { select: 'all' }),
+    ...(OTHER_NAMES[countryCode] ?? []),
   ];
 }
 
@@ -54,14 +62,33 @@ export const COUNTRY_CODES = Object.keys(isoCountries.getNames('en')).filter(
   (countryCode) => !UNINHABITED.has(countryCode),
 );
 
+function toNameKey(name) {
+  return foldText(name)
+    .replace('&', 'and')
+    .replace(/^st\b/, 'saint')
+    .replace(/^the |[^a-z]/g, '');
+}
+
+const getCountryCodesByName = once(
+  // Reversed, so that the first country with a name keeps it: "Congo" is CG.
+  () =>
+    new Map(
+      [...COUNTRY_CODES]
+        .reverse()
+        .flatMap((code) =>
+          [...listCountryNames(code), isoCountries.alpha2ToAlpha3(code)].map((name) => [
+            toNameKey(name),
+            code,
+          ]),
+        ),
+    ),
+);
+
 /** Returns the ISO alpha-2 code for "ca", "CAN" or "Canada", or null. */
 export function findCountryCode(text) {
-  const key = text.replace(/\./g, '').toUpperCase();
-  if (COUNTRY_CODES.includes(key)) return key;
-  const countryCode =
-    isoCountries.alpha3ToAlpha2(key) ??
-    COUNTRY_CODES.find((code) => listCountryNames(code).some((name) => name.toUpperCase() === key));
-  return COUNTRY_CODES.includes(countryCode) ? countryCode : null;
+  const key = toNameKey(text);
+  if (COUNTRY_CODES.includes(key.toUpperCase())) return key.toUpperCase();
+  return getCountryCodesByName().get(key) ?? null;
 }
 
 /**
@@ -86,12 +113,15 @@ export function normalizeForeignPostalCode(text, countryCode) {
     POSTAL_CODE_REQUIRED.has(countryCode) && postcodeValidatorExistsForCountry(countryCode);
   if (!hasKnownFormat) return typed;
 
-  // "D-10115" and "CH-8001" carry a country prefix.
-  const compact = typed.replace(/^[A-Z]{1,3}-(?=\d{3})/, '').replace(/[^A-Z0-9]/g, '');
-  const hyphenated = [...compact].map(
-    (character, index) => `${compact.slice(0, index)}-${compact.slice(index)}`,
+  // Valid, but unknown to the validator: British forces mail, Tristan da Cunha and French CEDEX.
+  if (/^(BFPO ?\d{1,4}|TDCU ?1ZZ|\d{5} CEDEX)$/.test(typed)) return typed;
+
+  // "D-10115" and "CH 8001" carry a country prefix.
+  const compact = typed.replace(/^[A-Z]{1,3}[ -](?=\d{3})/, '').replace(/[^A-Z0-9]/g, '');
+  const separated = [...compact].flatMap((character, index) =>
+    ['-', ' '].map((separator) => `${compact.slice(0, index)}${separator}${compact.slice(index)}`),
   );
   return (
-    [typed, compact, ...hyphenated].find((code) => postcodeValidator(code, countryCode)) ?? null
+    [typed, compact, ...separated].find((code) => postcodeValidator(code, countryCode)) ?? null
   );
 }

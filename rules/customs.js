@@ -46,6 +46,8 @@ export function computeCustomsTotals(items) {
 
 /** The legal threshold is per commodity class; applying it to the total is the stricter reading. */
 export function requiresItn({ items, countryCode }) {
+  // 15 CFR 30.36 exempts exports to Canada at any value.
+  if (countryCode === 'CA') return false;
   return (
     EMBARGOED_COUNTRIES.includes(countryCode) ||
     computeCustomsTotals(items).valueCents > ITN_THRESHOLD_CENTS
@@ -56,7 +58,9 @@ function findDescriptionError(description) {
   if (VAGUE_DESCRIPTIONS.includes(foldText(description))) {
     return 'Customs needs to know what it is, like “Cotton T-shirt”.';
   }
-  const isTooShort = transliterateText(description).length < MIN_DESCRIPTION_LENGTH;
+  // Transliteration can shorten text or lengthen it, and both the stored and printed forms count.
+  const length = Math.min([...description].length, transliterateText(description).length);
+  const isTooShort = length < MIN_DESCRIPTION_LENGTH;
   return (
     findPrintError(description, MAX_DESCRIPTION_LENGTH) ??
     (isTooShort ? `Describe the item in at least ${MIN_DESCRIPTION_LENGTH} characters.` : null)
@@ -140,7 +144,7 @@ export function findCustomsErrors(customs, { packageWeightOz, countryCode }) {
   const { weightOz } = computeCustomsTotals(customs.items);
   return {
     items:
-      weightOz > packageWeightOz &&
+      weightOz > roundMeasurement(packageWeightOz) &&
       `The items weigh ${weightOz} oz, more than the ${packageWeightOz} oz package.`,
     itn: findItnError(customs, countryCode),
   };

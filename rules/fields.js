@@ -46,3 +46,8 @@ export function createRefinement(findErrors) {
     }
   };
 }
+
+/** Reads both an absent value and null as `defaultValue`. */
+export function createOptionalField(schema, defaultValue = null) {
+  return schema.nullish().transform((value) => value ?? defaultValue);
+}

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { addressSchema, senderSchema } from './address.js';
 import { createCustomsSchema, findCustomsErrors, requiresCustoms } from './customs.js';
-import { createRefinement } from './fields.js';
+import { createOptionalField, createRefinement } from './fields.js';
 import { HAZMAT_CATEGORIES, isHazmatMailable, UNMAILABLE_MESSAGE } from './hazmat.js';
 import { formatCents } from './money.js';
 import { createPackageShape, findPackageErrors, isFlatRate, normalizePackage } from './packages.js';
@@ -80,16 +80,18 @@ export const shipmentSchema = z
     from: senderSchema,
     to: addressSchema,
     ...createPackageShape(),
-    hazmat_category: z
-      .enum(HAZMAT_CATEGORIES, 'Choose a hazardous-materials category.')
-      .nullable()
-      .default(null),
-    customs: createCustomsSchema().nullable().default(null),
-    ship_date: z.iso.date('Enter the ship date as YYYY-MM-DD.').nullable().default(null),
-    insurance_cents: z.int('Enter the insured value in whole cents.').nonnegative().default(0),
-    signature: z.enum(SIGNATURE_OPTIONS).default('none'),
-    media_mail_eligible: z.boolean().default(false),
-    order_id: z.guid().nullable().default(null),
+    hazmat_category: createOptionalField(
+      z.enum(HAZMAT_CATEGORIES, 'Choose a hazardous-materials category.'),
+    ),
+    customs: createOptionalField(createCustomsSchema()),
+    ship_date: createOptionalField(z.iso.date('Enter the ship date as YYYY-MM-DD.')),
+    insurance_cents: createOptionalField(
+      z.int('Enter the insured value in whole cents.').nonnegative(),
+      0,
+    ),
+    signature: createOptionalField(z.enum(SIGNATURE_OPTIONS), 'none'),
+    media_mail_eligible: createOptionalField(z.boolean(), false),
+    order_id: createOptionalField(z.guid()),
   })
   .superRefine(createRefinement(findShipmentErrors))
   .transform((shipment) => ({

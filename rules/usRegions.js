@@ -17,7 +17,16 @@ export const US_REGION_NAMES = {
   AA: 'Armed Forces Americas', AE: 'Armed Forces Europe', AP: 'Armed Forces Pacific',
 };
 
+// prettier-ignore
+const TRADITIONAL_ABBREVIATIONS = {
+  AL: 'Ala', AZ: 'Ariz', AR: 'Ark', CA: 'Calif', CO: 'Colo', CT: 'Conn', DE: 'Del', FL: 'Fla',
+  IL: 'Ill', IN: 'Ind', KS: 'Kan', MA: 'Mass', MI: 'Mich', MN: 'Minn', MS: 'Miss', MT: 'Mont',
+  NE: 'Neb', NV: 'Nev', OK: 'Okla', OR: 'Ore', PA: 'Penn', TN: 'Tenn', TX: 'Tex', WA: 'Wash',
+  WV: 'W Va', WI: 'Wis', WY: 'Wyo',
+};
+
 const REGION_ALIASES = [
+  ...Object.entries(TRADITIONAL_ABBREVIATIONS),
   ['DC', 'Washington DC'],
   ['VI', 'US Virgin Islands'],
   ['VI', 'USVI'],

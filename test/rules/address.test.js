@@ -6,6 +6,7 @@ import {
   getAddressKey,
   senderSchema,
 } from '@parcelwren/rules/address';
+import { findCountryCode } from '@parcelwren/rules/countries';
 import { transliterateText } from '@parcelwren/rules/text';
 import fc from 'fast-check';
 import { BOSTON_RECIPIENT, SENDER } from '../../dev/sampleShipments.js';
@@ -20,7 +21,25 @@ for (const country of ['', 'us', 'U.S.A.', 'United States']) {
     assert.equal(parseAddress({ country }).country, 'US'));
 }
 
-for (const region of ['ma', 'M.A.', ' massachusetts ']) {
+const COUNTRY_CODES_BY_NAME = {
+  Scotland: 'GB',
+  México: 'MX',
+  Curacao: 'CW',
+  'St. Lucia': 'LC',
+  'Trinidad & Tobago': 'TT',
+  Congo: 'CG',
+  日本: null,
+};
+for (const [name, expected] of Object.entries(COUNTRY_CODES_BY_NAME)) {
+  test(`the country "${name}" has the code ${expected}`, () =>
+    assert.equal(findCountryCode(name), expected));
+}
+
+test('punctuation alone is not a street', () => {
+  assert.deepEqual(getErrors({ street1: '-' }), { street1: 'Enter the street address.' });
+});
+
+for (const region of ['ma', 'M.A.', 'Mass.', ' massachusetts ']) {
   test(`the state "${region}" is MA`, () => assert.equal(parseAddress({ region }).region, 'MA'));
 }
 
@@ -53,6 +72,8 @@ test('a military ZIP Code with a civilian state is refused', () => {
 for (const [country, typed, expected] of [
   ['JP', '1000001', '100-0001'],
   ['DE', 'D-10115', '10115'],
+  ['FK', 'fiqq1zz', 'FIQQ 1ZZ'],
+  ['GB', 'bfpo 61', 'BFPO 61'],
   ['GB', 'sw1a 2aa', 'SW1A 2AA'],
   ['CA', 'm5h-2n2', 'M5H2N2'],
 ]) {
@@ -75,7 +96,8 @@ for (const phone of [
   '(802) 555-0142',
   '+1 802.555.0142',
   '1-802-555-0142 ext. 7',
-  'Tel: 802 555 0142',
+  'Mobile: 802 555 0142',
+  '802-555-0142 (cell)',
 ]) {
   test(`the phone "${phone}" becomes ten digits`, () => {
     assert.equal(senderSchema.parse({ ...SENDER, phone }).phone, '8025550142');

@@ -8,12 +8,20 @@ import { buildShipment, T_SHIRT_CUSTOMS, TORONTO_RECIPIENT } from '../../dev/sam
 import { getFieldErrors } from '../support/fieldErrors.js';
 import { assertProperty } from '../support/properties.js';
 
+const LONDON_RECIPIENT = {
+  ...TORONTO_RECIPIENT,
+  city: 'London',
+  region: '',
+  postal_code: 'SW1A 2AA',
+  country: 'GB',
+};
+
 const listInvalidFields = (changes) =>
   Object.keys(getFieldErrors(shipmentSchema, buildShipment(changes)));
 
 function buildCustomsShipment(itemChanges, formChanges) {
   const items = [{ ...T_SHIRT_CUSTOMS.items[0], ...itemChanges }];
-  return { to: TORONTO_RECIPIENT, customs: { ...T_SHIRT_CUSTOMS, items, ...formChanges } };
+  return { to: LONDON_RECIPIENT, customs: { ...T_SHIRT_CUSTOMS, items, ...formChanges } };
 }
 
 const VALIDATION_CASES = [
@@ -42,6 +50,11 @@ const VALIDATION_CASES = [
     ['customs.items.0.description'],
   ],
   [
+    'a one-character description that prints as three',
+    buildCustomsShipment({ description: '½' }),
+    ['customs.items.0.description'],
+  ],
+  [
     'the description "GIFT"',
     buildCustomsShipment({ description: 'GIFT' }),
     ['customs.items.0.description'],
@@ -50,6 +63,21 @@ const VALIDATION_CASES = [
   ['an HS code with dots', buildCustomsShipment({ hs_code: '6109.10.0012' }), []],
   ['items as heavy as the package', buildCustomsShipment({ weight_oz: 8 }), []],
   ['items heavier than the package', buildCustomsShipment({ weight_oz: 8.1 }), ['customs.items']],
+  [
+    'over $2,500 to Canada without an ITN',
+    { ...buildCustomsShipment({ value_cents: 125_001 }), to: TORONTO_RECIPIENT },
+    [],
+  ],
+  [
+    'an item of exactly the package’s metric weight',
+    { ...buildCustomsShipment({ quantity: 1, weight_oz: 35.27396 }), weight_oz: 35.27396 },
+    [],
+  ],
+  [
+    'null for the options',
+    { signature: null, insurance_cents: null, media_mail_eligible: null },
+    [],
+  ],
   ['$2,500 without an ITN', buildCustomsShipment({ value_cents: 125_000 }), []],
   ['over $2,500 without an ITN', buildCustomsShipment({ value_cents: 125_001 }), ['customs.itn']],
   [

@@ -115,7 +115,8 @@ test('customs weights are per unit, so 3 items of 6 oz exceed a 17 oz package', 
 
 test('contents above $2,500 require an ITN', async () => {
   const customs = buildCustoms({ quantity: 1, value_cents: 250_001 });
-  assert.match((await fetchFieldErrors({ ...TO_CANADA, customs }))['customs.itn'], /ITN/);
+  const to = buildRecipient({ country: 'HK', region: '', postal_code: '' });
+  assert.match((await fetchFieldErrors({ to, customs }))['customs.itn'], /ITN/);
 });
 
 test('a description that USPS refuses is a field error', async () => {
