@@ -4,7 +4,6 @@ import { queryRow, queryRows } from '../../db/queries.js';
 export const CUSTOMS_ITEM_COLUMNS =
   'description, hs_code, quantity, value_cents, weight_oz, origin_country';
 
-/** Stores the form, and copies its items to the user's history, where the latest details win. */
 export async function insertCustomsForm(database, { userId, shipmentId, customs }) {
   const form = await queryRow(
     database,
@@ -23,27 +22,22 @@ export async function insertCustomsForm(database, { userId, shipmentId, customs 
      from jsonb_populate_recordset(null::customs_items, $3)`,
     [userId, form.id, JSON.stringify(items)],
   );
+}
+
+/** Counts a purchased shipment's items in the user's history, where the latest details win. */
+export async function recordCustomsHistory(database, shipmentId) {
   await database.query(
-    `insert into customs_items (user_id, search_text, ${CUSTOMS_ITEM_COLUMNS})
-     select distinct on (search_text) user_id, search_text, ${CUSTOMS_ITEM_COLUMNS}
-     from customs_items where form_id = $1 order by search_text
+    `insert into customs_items (user_id, times_used, search_text, ${CUSTOMS_ITEM_COLUMNS})
+     select distinct on (search_text) user_id, 1, search_text, ${CUSTOMS_ITEM_COLUMNS}
+     from customs_items join customs_forms on customs_forms.id = form_id
+     where shipment_id = $1 order by search_text
      on conflict (user_id, search_text) where form_id is null do update set
+       times_used = customs_items.times_used + 1,
        description = excluded.description,
        hs_code = excluded.hs_code,
        value_cents = excluded.value_cents,
        weight_oz = excluded.weight_oz,
        origin_country = excluded.origin_country`,
-    [form.id],
-  );
-}
-
-export async function incrementCustomsUsage(database, shipmentId) {
-  await database.query(
-    `update customs_items set times_used = times_used + 1
-     where form_id is null and (user_id, search_text) in (
-       select user_id, search_text
-       from customs_items join customs_forms on customs_forms.id = form_id
-       where shipment_id = $1)`,
     [shipmentId],
   );
 }

@@ -1,10 +1,10 @@
 import { recordPastRecipient } from '../addresses/pastRecipientQueries.js';
-import { incrementCustomsUsage } from './customsQueries.js';
+import { recordCustomsHistory } from './customsQueries.js';
 import { markShipmentPurchased } from './shipmentQueries.js';
 
 /** Feeds recipient and customs suggestions. Runs in the transaction that releases the label. */
 export async function recordShipmentPurchased(transaction, { shipmentId, now }) {
   const shipment = await markShipmentPurchased(transaction, shipmentId);
   await recordPastRecipient(transaction, { addressId: shipment.to_id, now });
-  await incrementCustomsUsage(transaction, shipmentId);
+  await recordCustomsHistory(transaction, shipmentId);
 }

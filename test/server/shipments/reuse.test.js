@@ -32,6 +32,15 @@ test('history comes first, most used first, then the catalog', async () => {
   ]);
 });
 
+test('an item that was only quoted is not suggested', async () => {
+  const client = await server.signUp();
+  await quoteShipment(client, {
+    to: TORONTO_RECIPIENT,
+    customs: buildCustoms({ description: 'Cottn typo' }),
+  });
+  assert.deepEqual(await listSuggestions(client, 'cottn'), []);
+});
+
 test('one user’s history is not suggested to another', async () => {
   await shipItem(await server.signUp(), 'Walnut metronome');
   assert.deepEqual(await listSuggestions(await server.signUp(), 'metronome'), []);
