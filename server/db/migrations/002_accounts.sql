@@ -11,6 +11,8 @@ create table users (
   -- Like plan_expires_at, but excluding Sandbox and test purchases.
   discount_expires_at timestamptz,
   push_token text unique,
+  -- The session that registered push_token.
+  push_session_id uuid,
   notify_delivery boolean not null default true,
   notify_out_for_delivery boolean not null default true,
   notify_exception boolean not null default true,
@@ -25,7 +27,8 @@ create table sessions (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users on delete cascade,
   token_hash bytea not null unique,
-  method text not null check (method in ('password', 'link')),
+  -- Until then, this session may set a password without the current one.
+  password_reset_expires_at timestamptz,
   expires_at timestamptz not null
 );
 create index on sessions (user_id);

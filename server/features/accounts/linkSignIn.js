@@ -1,3 +1,4 @@
+import { addMinutes } from '@parcelwren/rules/time';
 import { enqueueJob } from '../../db/jobs.js';
 import { runTransaction } from '../../db/queries.js';
 import { ValidationError } from '../../http/errors.js';
@@ -15,6 +16,7 @@ import {
 } from './userQueries.js';
 
 const MAX_CODE_ATTEMPT_COUNT = 5;
+const PASSWORD_RESET_MINUTES = 60;
 
 /** Whoever registered this address may not own it, so everything that gave them access goes. */
 async function revokeUnconfirmedAccess(transaction, user) {
@@ -26,6 +28,7 @@ async function revokeUnconfirmedAccess(transaction, user) {
 /** Returns `{token, user}`, or null when the link is unknown, expired or already used. */
 async function redeemLink(context, { tokenHash, callerId }) {
   const now = context.clock.now();
+  const passwordResetExpiresAt = addMinutes(now, PASSWORD_RESET_MINUTES);
   const result = await runTransaction(context.pool, async (transaction) => {
     const link = await consumeLink(transaction, { tokenHash, now });
     if (!link) return null;
@@ -40,13 +43,16 @@ async function redeemLink(context, { tokenHash, callerId }) {
     return {
       endedSessionIds,
       user: await confirmEmail(transaction, { userId, now }),
-      token: await createSession(transaction, { userId, method: 'link', now }),
+      token: await createSession(transaction, { userId, passwordResetExpiresAt, now }),
     };
   });
   if (!result) return null;
   await deleteLinksForEmail(context.pool, result.user.email);
   context.live.disconnectSessions(result.endedSessionIds);
-  const user = await presentUser(context, { ...result.user, session_method: 'link' });
+  const user = await presentUser(context, {
+    ...result.user,
+    password_reset_expires_at: passwordResetExpiresAt,
+  });
   return { token: result.token, user };
 }
 

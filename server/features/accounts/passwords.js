@@ -35,7 +35,7 @@ export async function signUp(context, { email, password, appUrl }) {
     await enqueueJob(transaction, 'sendConfirmationMail', { userId: user.id, appUrl });
     return {
       user,
-      token: await createSession(transaction, { userId: user.id, method: 'password', now }),
+      token: await createSession(transaction, { userId: user.id, now }),
     };
   });
   return { token, user: await presentUser(context, user) };
@@ -58,7 +58,7 @@ export async function signInWithPassword(context, { email, password }) {
 
 /** Sets the password and ends the account's other sessions. */
 export async function changePassword(context, user, { currentPassword, newPassword }) {
-  if (requiresCurrentPassword(user)) {
+  if (requiresCurrentPassword(user, context.clock.now())) {
     await context.rateLimiter.consume('passwordAttempts', user.email);
     if (!(await matchesPassword(user, currentPassword))) {
       throw new ValidationError({ current_password: 'That isn’t your current password.' });

@@ -18,9 +18,10 @@ const PUBLIC_COLUMNS = [
   'send_shipping_notice',
 ];
 
-/** A session opened by email link has proved control of the mailbox: that is the reset path. */
-export function requiresCurrentPassword(user) {
-  return user.password_hash !== null && user.session_method !== 'link';
+/** A recent link sign-in has proved control of the mailbox: that is the reset path. */
+export function requiresCurrentPassword(user, now) {
+  const canReset = user.password_reset_expires_at > now;
+  return user.password_hash !== null && !canReset;
 }
 
 /** Converts a `users` row to the API's `user`. */
@@ -31,7 +32,7 @@ export async function presentUser({ pool, clock }, user) {
     plan: getPlan(user, clock.now()),
     email_confirmed: user.email_confirmed_at !== null,
     has_password: user.password_hash !== null,
-    requires_current_password: requiresCurrentPassword(user),
+    requires_current_password: requiresCurrentPassword(user, clock.now()),
     default_from_address: addressId && (await findAddress(pool, addressId)),
   };
 }
@@ -43,7 +44,11 @@ export async function updateAccount(context, user, changes) {
   }
   const updatedUser = await runTransaction(context.pool, async (transaction) => {
     if (changes.push_token !== undefined) {
-      await setPushToken(transaction, { userId: user.id, pushToken: changes.push_token });
+      await setPushToken(transaction, {
+        userId: user.id,
+        sessionId: user.session_id,
+        pushToken: changes.push_token,
+      });
     }
     return updatePreferences(transaction, user.id, changes);
   });

@@ -1,16 +1,19 @@
 import { queryRow, queryRows } from '../../db/queries.js';
 
-export async function insertSession(database, { userId, tokenHash, method, expiresAt }) {
+export async function insertSession(
+  database,
+  { userId, tokenHash, passwordResetExpiresAt, expiresAt },
+) {
   await database.query(
-    'insert into sessions (user_id, token_hash, method, expires_at) values ($1, $2, $3, $4)',
-    [userId, tokenHash, method, expiresAt],
+    'insert into sessions (user_id, token_hash, password_reset_expires_at, expires_at) values ($1, $2, $3, $4)',
+    [userId, tokenHash, passwordResetExpiresAt, expiresAt],
   );
 }
 
 export function findSessionUser(database, { tokenHash, now }) {
   return queryRow(
     database,
-    `select users.*, sessions.id as session_id, sessions.method as session_method
+    `select users.*, sessions.id as session_id, password_reset_expires_at
      from sessions join users on users.id = sessions.user_id
      where sessions.token_hash = $1 and sessions.expires_at > $2`,
     [tokenHash, now],

@@ -2,23 +2,23 @@ import { addDays } from '@parcelwren/rules/time';
 import { ApiError } from '../../http/errors.js';
 import { generateToken, hashToken } from './secrets.js';
 import { deleteSession, findSessionUser, insertSession } from './sessionQueries.js';
-import { setPushToken } from './userQueries.js';
+import { clearSessionPushToken } from './userQueries.js';
 
 const SESSION_LIFETIME_DAYS = 90;
 
 /** Returns the new session's token. Only its hash is stored. */
-export async function createSession(database, { userId, method, now }) {
+export async function createSession(database, { userId, passwordResetExpiresAt, now }) {
   const token = generateToken();
   await insertSession(database, {
     userId,
-    method,
+    passwordResetExpiresAt,
     tokenHash: hashToken(token),
     expiresAt: addDays(now, SESSION_LIFETIME_DAYS),
   });
   return token;
 }
 
-/** Returns the `users` row with `session_id` and `session_method`, or null. */
+/** Returns the `users` row with `session_id` and `password_reset_expires_at`, or null. */
 export function findUserByToken({ pool, clock }, token) {
   return findSessionUser(pool, { tokenHash: hashToken(token), now: clock.now() });
 }
@@ -35,7 +35,7 @@ export async function authenticateRequest(context, request) {
 }
 
 export async function signOut({ pool, live }, user) {
-  await setPushToken(pool, { userId: user.id, pushToken: null });
+  await clearSessionPushToken(pool, { userId: user.id, sessionId: user.session_id });
   await deleteSession(pool, user.session_id);
   live.disconnectSessions([user.session_id]);
 }

@@ -32,11 +32,12 @@ export function confirmEmail(database, { userId, now }) {
   );
 }
 
-/** Drops the password and push token, and detaches saved cards by replacing the customer id. */
+/** Drops the password, push token and return address. A new customer id detaches saved cards. */
 export async function resetCredentials(database, userId) {
   await database.query(
     `update users
-     set password_hash = null, push_token = null, payment_customer_id = gen_random_uuid()
+     set password_hash = null, push_token = null, default_from_address_id = null,
+       payment_customer_id = gen_random_uuid()
      where id = $1`,
     [userId],
   );
@@ -47,9 +48,20 @@ export async function setPasswordHash(database, { userId, passwordHash }) {
 }
 
 /** A token identifies a device, so registering it removes it from the device's previous account. */
-export async function setPushToken(database, { userId, pushToken }) {
+export async function setPushToken(database, { userId, sessionId, pushToken }) {
   await database.query('update users set push_token = null where push_token = $1', [pushToken]);
-  await database.query('update users set push_token = $2 where id = $1', [userId, pushToken]);
+  await database.query('update users set push_token = $2, push_session_id = $3 where id = $1', [
+    userId,
+    pushToken,
+    sessionId,
+  ]);
+}
+
+export async function clearSessionPushToken(database, { userId, sessionId }) {
+  await database.query(
+    'update users set push_token = null where id = $1 and push_session_id = $2',
+    [userId, sessionId],
+  );
 }
 
 /** Leaves a column unchanged when its property of `changes` is undefined. */

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { createApiClient } from '../../../dev/apiClient.js';
 import { buyLabel } from '../../../dev/purchaseFlow.js';
+import { SENDER } from '../../../dev/sampleShipments.js';
 import { setUpServer } from '../../support/setUpServer.js';
 import { generateEmail, TEST_PASSWORD } from '../../support/testServer.js';
 
@@ -78,6 +79,32 @@ test('a session opened by link can set a password without the old one', async ()
   );
 });
 
+test('an hour after a link sign-in, the current password is needed again', async () => {
+  const client = await signInByLink(generateEmail());
+  await client.put('/v1/account/password', { new_password: 'first password' });
+  server.clock.advance(3600);
+  assert.equal(
+    (await client.put('/v1/account/password', { new_password: 'second password' })).status,
+    422,
+  );
+});
+
+test('signing out keeps the push token of another device', async () => {
+  const email = generateEmail();
+  const [phone, tablet] = [await signInByLink(email), await signInByLink(email)];
+  await phone.patch('/v1/account', { push_token: 'phone-token' });
+  await tablet.post('/v1/auth/sign-out');
+  assert.equal((await phone.get('/v1/account')).body.user.push_token, 'phone-token');
+});
+
+test('signing out clears that device’s push token', async () => {
+  const email = generateEmail();
+  const [phone, tablet] = [await signInByLink(email), await signInByLink(email)];
+  await phone.patch('/v1/account', { push_token: 'phone-token' });
+  await phone.post('/v1/auth/sign-out');
+  assert.equal((await tablet.get('/v1/account')).body.user.push_token, null);
+});
+
 test('confirming from a signed-in session keeps the password', async () => {
   const client = await server.signUp();
   await server.runJobs();
@@ -100,6 +127,13 @@ describe('when the owner of an unconfirmed email signs in by link', () => {
       password: TEST_PASSWORD,
     });
     assert.equal(response.status, 401);
+  });
+
+  test('the return address is dropped', async () => {
+    const earlierClient = await server.signUp();
+    await earlierClient.put('/v1/account/return-address', SENDER);
+    const ownerClient = await signInByLink(earlierClient.user.email);
+    assert.equal((await ownerClient.get('/v1/account')).body.user.default_from_address, null);
   });
 
   test('saved cards are dropped', async () => {
