@@ -24,7 +24,7 @@ export default function TrackingNumber({ label }) {
         >
           {caption}
         </AppText>
-        <AppText selectable testID="tracking-number" variant="title">
+        <AppText selectable testID="tracking-number" variant="strong">
           {formatTrackingNumber(label.tracking_number)}
         </AppText>
       </View>

@@ -1,7 +1,13 @@
 const API_PATH_PATTERN = /^\/(v1|dev|health|socket\.io)\b/;
 
+/** Runs in the page. The query cache is saved with a delay, and the app cannot start without it. */
+function hasPersistedAccount() {
+  return Object.values(localStorage).some((value) => value.includes('"queryKey":["account"]'));
+}
+
 /** Reloads the app in airplane mode. Its bundle and assets still load, as they do on a phone. */
 export async function restartOffline(page) {
+  await page.waitForFunction(hasPersistedAccount);
   await page.route(
     (url) => url.protocol === 'http:' && !API_PATH_PATTERN.test(url.pathname),
     async (route) => route.fulfill({ response: await route.fetch() }),
