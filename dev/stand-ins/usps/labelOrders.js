@@ -83,6 +83,12 @@ function assertDomesticCustoms(request, zipEntries) {
 }
 
 function assertDomesticExtras(extras, destination, { physicalSignatureRequired }) {
+  refuseIf(
+    physicalSignatureRequired !== undefined &&
+      !extras.some(({ code }) => SIGNATURE_METHOD_CODES.includes(code)),
+    '160095',
+    'physicalSignatureRequired requires a signature or high-value insurance extra service',
+  );
   for (const { code } of extras) {
     const errorCode = findDestinationErrorCode(code, destination);
     refuseIf(errorCode, errorCode, `Extra service ${code} is not valid at this destination`);

@@ -1,7 +1,8 @@
 import pickBy from 'lodash/pickBy.js';
 
 const INSURANCE_CODE = 930;
-// USPS substitutes this for INSURANCE_CODE above $500.
+const HIGH_VALUE_THRESHOLD_CENTS = 50_000;
+// USPS substitutes this for INSURANCE_CODE above the threshold.
 const HIGH_VALUE_INSURANCE_CODE = 931;
 
 const STANDARD_CODES = { insurance: INSURANCE_CODE, signature: { standard: 921, adult: 922 } };
@@ -31,6 +32,16 @@ export function selectExtraServices(service, { insurance_cents, signature, hazma
     signature: codes.signature[signature],
     hazmat: HAZMAT_CODES[hazmat_category],
   });
+}
+
+/** USPS demands `physicalSignatureRequired` with these services and refuses it without (160095). */
+export function requiresSignatureMethod(service, shipment) {
+  const { insurance, signature } = selectExtraServices(service, shipment);
+  return (
+    signature !== undefined ||
+    insurance === EXPRESS_CODES.insurance ||
+    shipment.insurance_cents > HIGH_VALUE_THRESHOLD_CENTS
+  );
 }
 
 /** Finds the entry for `requestedCode` among a rate option's `extraServices`. */

@@ -9,7 +9,7 @@ import {
 } from './addressFields.js';
 import { buildCustomsForm } from './customsForm.js';
 import { assertResponseField } from './errors.js';
-import { selectExtraServices } from './extraServices.js';
+import { requiresSignatureMethod, selectExtraServices } from './extraServices.js';
 import { buildMeasurements, convertToCents, convertToDollars } from './units.js';
 
 // With "application/json" USPS still responds with multipart.
@@ -46,8 +46,8 @@ function buildDomesticFields({ shipment, rate, shipDate, labelFormat }) {
     packageDescription: {
       ...buildPackageDescription({ shipment, rate, shipDate }),
       shipperVisibilityMethod: 'SENDER_INFORMATION',
-      // Must be present with a signature or insurance. False also allows an electronic signature.
-      physicalSignatureRequired: false,
+      // False also allows an electronic signature.
+      ...(requiresSignatureMethod(rate.service, shipment) && { physicalSignatureRequired: false }),
     },
   };
 }

@@ -131,3 +131,7 @@ test('an ITN replaces the exemption', () => {
 test('with a customs form, a sender without a company is also named as the firm', () => {
   assert.equal(buildBody(TO_MILITARY).fromAddress.firm, SENDER.name);
 });
+
+test('a label without a signature or insurance has no signature method', () => {
+  assert.equal('physicalSignatureRequired' in buildBody({}).packageDescription, false);
+});

@@ -3,10 +3,10 @@ import sum from 'lodash/sum.js';
 import { fill, grayscale, rectangle } from 'pdf-lib';
 
 export const PAGE_WIDTH = 288;
-export const PAGE_HEIGHT = 432;
+const PAGE_HEIGHT = 432;
 export const MARGIN = 6;
-export const CONTENT_LEFT = 13;
-export const CONTENT_WIDTH = PAGE_WIDTH - 2 * CONTENT_LEFT;
+const CONTENT_LEFT = 13;
+const CONTENT_WIDTH = PAGE_WIDTH - 2 * CONTENT_LEFT;
 
 // Bars are a whole number of dots wide on a 203 dpi thermal printer.
 const DOT_WIDTH = 72 / 203;
