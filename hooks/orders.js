@@ -64,6 +64,7 @@ export function useStartOrderLabel() {
   return (order) =>
     startLabel({
       ...order.remembered_package,
+      hazmat_category: order.remembered_hazmat_category,
       to: order.buyer_address,
       order_id: order.id,
       order_summary: formatOrderSummary(order),

@@ -51,6 +51,7 @@ function ProblemPanel({ row: { order, problem }, onEdit, onRetry }) {
     quote: { value: t('common:retry'), onPress: onRetry },
     address: shipSeparately,
     customs: shipSeparately,
+    hazmat: shipSeparately,
   };
   return (
     <Panel

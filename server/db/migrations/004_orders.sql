@@ -71,6 +71,7 @@ create index on orders (buyer_address_id);
 -- The package last used for a set of listings in given quantities.
 create table remembered_packages (
   user_id uuid not null references users on delete cascade,
+  listing_ids text[] not null,
   listings_hash text not null,
   quantities jsonb not null,
   package_type text not null,
@@ -83,3 +84,12 @@ create table remembered_packages (
   used_at timestamptz not null,
   primary key (user_id, listings_hash, quantities)
 );
+create index on remembered_packages using gin (user_id, listing_ids) where hazmat_category is not null;
+
+-- A shipment stores this when quoted, so that checkout notices a change of the buyer's address.
+create function hash_order_address(order_id uuid) returns text language sql stable
+  return (
+    select md5(row(name, company, street1, street2, city, region, postal_code, country)::text)
+    from orders join addresses on addresses.id = buyer_address_id
+    where orders.id = order_id
+  );

@@ -12,6 +12,7 @@ create table shipments (
   hazmat_category text,
   international boolean not null,
   order_id uuid references orders on delete set null,
+  order_address_hash text,
   ship_date date not null,
   insurance_cents integer not null default 0 check (insurance_cents >= 0),
   signature text not null default 'none' check (signature in ('none', 'standard', 'adult')),

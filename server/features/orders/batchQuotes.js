@@ -18,7 +18,11 @@ const CONCURRENT_QUOTE_COUNT = 10;
 // Changing one row does not quote the others again. A reused rate has 10 of its 15 minutes left.
 const QUOTE_REUSE_MINUTES = 5;
 
-/** @typedef {{code: 'order' | 'customs' | 'package' | 'address' | 'quote', message: string}} Problem */
+/**
+ * @typedef {object} Problem
+ * @property {'order' | 'customs' | 'hazmat' | 'package' | 'address' | 'quote'} code
+ * @property {string} message
+ */
 
 /** @returns {Problem | null} */
 function findProblem({ from, order, parcel }) {
@@ -27,6 +31,9 @@ function findProblem({ from, order, parcel }) {
   // A customs form is a legal declaration, which the seller has to see before paying.
   if (requiresCustoms({ from, to: order.buyer_address })) {
     return { code: 'customs', message: 'Needs a customs form.' };
+  }
+  if (order.remembered_hazmat_category && !order.remembered_package) {
+    return { code: 'hazmat', message: 'May hold a hazardous item.' };
   }
   if (!parcel) return { code: 'package', message: 'Needs a package.' };
   if (parcel.weight_oz === null) {

@@ -77,3 +77,13 @@ export function findCustomsHistory(database, { userId, searchTexts }) {
     [userId, searchTexts],
   );
 }
+
+/** Returns an order whose buyer address changed after one of these shipments was quoted, or null. */
+export function findReaddressedOrder(database, shipmentIds) {
+  return queryRow(
+    database,
+    `select external_order_id from shipments join orders on orders.id = order_id
+     where shipments.id = any($1) and order_address_hash <> hash_order_address(order_id)`,
+    [shipmentIds],
+  );
+}

@@ -39,7 +39,7 @@ function buildCustomsItem({ title, quantity, value_cents }, customsHistory) {
   };
 }
 
-/** Adds what prefills a label to each row: `remembered_package` and `customs_items`. */
+/** Adds what prefills a label to each row. */
 async function presentOrders(pool, user, orders) {
   const searchTexts = orders.flatMap(({ items }) =>
     items.map((item) => foldText(buildCustomsDescription(item.title))),
@@ -50,7 +50,8 @@ async function presentOrders(pool, user, orders) {
   ]);
   return orders.map((order, index) => ({
     ...order,
-    remembered_package: packages[index],
+    remembered_package: packages[index].parcel,
+    remembered_hazmat_category: packages[index].hazmatCategory,
     customs_items: order.items.map((item) => buildCustomsItem(item, customsHistory)),
   }));
 }

@@ -55,7 +55,9 @@ async function resolveEarlierAttempts(context, { request, selections }) {
 async function assertNotPurchased(transaction, selections) {
   const [liveItem] = await listLiveItems(transaction, listShipmentAndOrderIds(selections));
   if (liveItem) {
-    const message = 'You’ve already bought this label, so we didn’t charge you again.';
+    const message = liveItem.label_id
+      ? 'You’ve already bought this label, so we didn’t charge you again.'
+      : 'A payment for this label is already under way.';
     const body = { purchase_id: liveItem.purchase_id, label_id: liveItem.label_id };
     throw new ApiError(409, 'already_purchased', message, { body });
   }
@@ -119,7 +121,7 @@ async function createPurchase(context, user, request) {
   // A payment can be confirmed once, so limiting purchases limits the cards that can be tried.
   await context.rateLimiter.consume('cardAttempts', user.id);
   await resolveEarlierAttempts(context, { request, selections });
-  await assertOrdersShippable(context, user, listShipmentAndOrderIds(selections).orderIds);
+  await assertOrdersShippable(context, user, listShipmentAndOrderIds(selections));
 
   const result = await runTransaction(context.pool, (transaction) =>
     reservePurchase(context, transaction, { request, selections }),

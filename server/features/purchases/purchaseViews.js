@@ -9,6 +9,8 @@ const FAILURE_MESSAGES = {
   payment_cancelled: 'The payment was canceled, and you weren’t charged.',
   payment_failed: 'The payment didn’t go through, and you weren’t charged. Try another card.',
   rate_expired: 'The price expired before the payment finished. You weren’t charged. Try again.',
+  order_not_shippable:
+    'This order was canceled or shipped on eBay, and you weren’t charged for it.',
   carrier_refused:
     'USPS couldn’t create this label, and you weren’t charged for it. Check the addresses and package, then try again.',
   carrier_unavailable:

@@ -9,8 +9,9 @@ const DETAIL_COLUMNS = `package_type, length_in, width_in, height_in, weight_oz,
 export async function insertShipment(database, { userId, fromId, toId, shipment, now }) {
   const { id } = await queryRow(
     database,
-    `insert into shipments (user_id, from_id, to_id, created_at, ${DETAIL_COLUMNS})
-     select $1, $2, $3, $4, ${DETAIL_COLUMNS} from jsonb_populate_record(null::shipments, $5)
+    `insert into shipments (user_id, from_id, to_id, created_at, order_address_hash, ${DETAIL_COLUMNS})
+     select $1, $2, $3, $4, hash_order_address(order_id), ${DETAIL_COLUMNS}
+     from jsonb_populate_record(null::shipments, $5)
      returning id`,
     [userId, fromId, toId, now, shipment],
   );
@@ -40,6 +41,10 @@ export function findShipments(database, shipmentIds) {
 export async function findShipment(database, shipmentId) {
   const [shipment = null] = await findShipments(database, [shipmentId]);
   return shipment;
+}
+
+export async function setShipDate(database, { shipmentId, shipDate }) {
+  await database.query('update shipments set ship_date = $2 where id = $1', [shipmentId, shipDate]);
 }
 
 export function markShipmentPurchased(database, shipmentId) {

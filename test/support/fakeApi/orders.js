@@ -22,6 +22,7 @@ function buildOrder(buyerAddress, index) {
     ],
     customs_items: [],
     remembered_package: null,
+    remembered_hazmat_category: null,
     requested_service: null,
     ships_via_hub: false,
     ordered_at: '2040-01-10T12:00:00.000Z',

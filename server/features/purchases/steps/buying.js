@@ -5,9 +5,10 @@ import pMap from 'p-map';
 import { GatewayError } from '../../../gateways/errors.js';
 import { findUser } from '../../accounts/userQueries.js';
 import { insertLabel } from '../../labels/labelQueries.js';
+import { listUnshippableOrders } from '../../orders/lifecycle.js';
 import { findRates } from '../../shipments/rateQueries.js';
 import { resolveShipDate } from '../../shipments/shipDates.js';
-import { findShipments } from '../../shipments/shipmentQueries.js';
+import { findShipments, setShipDate } from '../../shipments/shipmentQueries.js';
 import {
   closeAttempt,
   failItems,
@@ -44,14 +45,37 @@ async function prepareItems({ clock, gateways }, transaction, purchase) {
       discountCents: item.discount_cents,
       now,
     });
+    const shipDate = resolveShipDate(shipment, now);
+    if (shipDate !== shipment.ship_date) {
+      await setShipDate(transaction, { shipmentId: shipment.id, shipDate });
+    }
     const carrierRequest = gateways.usps.buildLabelRequest({
       shipment,
       rate: ratesById[item.rate_id],
-      shipDate: resolveShipDate(shipment, now),
+      shipDate,
       labelFormat: purchase.label_format,
       user,
     });
     await prepareItem(transaction, { itemId: item.id, labelId, carrierRequest });
+  }
+}
+
+/** An order can be canceled while its payment is being confirmed. */
+async function failUnshippableItems({ clock }, transaction, purchase) {
+  const items = await listItems(transaction, purchase.id);
+  const orderIds = items.map((item) => item.order_id).filter(Boolean);
+  if (orderIds.length === 0) return;
+  for (const order of await listUnshippableOrders(transaction, {
+    userId: purchase.user_id,
+    orderIds,
+  })) {
+    await failItems(transaction, {
+      purchaseId: purchase.id,
+      itemId: items.find((item) => item.order_id === order.id).id,
+      fromStates: ['pending'],
+      failureCode: 'order_not_shippable',
+      now: clock.now(),
+    });
   }
 }
 
@@ -60,7 +84,10 @@ export function buildBuyingTransition(context, purchase) {
   return {
     state: 'buying',
     deadlineAt: addMinutes(context.clock.now(), CARRIER_DEADLINE_MINUTES),
-    writeChanges: (transaction) => prepareItems(context, transaction, purchase),
+    async writeChanges(transaction) {
+      await prepareItems(context, transaction, purchase);
+      await failUnshippableItems(context, transaction, purchase);
+    },
   };
 }
 
