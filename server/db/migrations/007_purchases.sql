@@ -14,6 +14,8 @@ create table purchases (
   failure_code text,
   amount_cents integer not null check (amount_cents > 0),
   discount_cents integer not null check (discount_cents >= 0),
+  -- The subscriptions behind the discount, which keep their used cap if the account is deleted.
+  subscription_ids uuid[] not null default '{}',
   -- The deadline for payment and then, from state buying, for the answer from USPS.
   deadline_at timestamptz not null,
   -- When a worker may next claim the row: the end of the current lease or of a retry delay.

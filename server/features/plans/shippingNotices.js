@@ -1,3 +1,4 @@
+import { formatAddressee } from '@parcelwren/rules/addressText';
 import { getPlan, PLANS } from '@parcelwren/rules/plans';
 import { SERVICES } from '@parcelwren/rules/services';
 import { findUser } from '../accounts/userQueries.js';
@@ -15,7 +16,7 @@ function buildNotice({ label, shipment: { from, to }, optOutUrl }) {
     replyTo: from.email,
     subject: `${senderName} is sending you a package`,
     text: [
-      `Hi ${to.name},`,
+      `Hi ${formatAddressee(to)},`,
       `${senderName} is sending you a package by USPS ${SERVICES[label.service].name}.`,
       `Tracking number: ${label.tracking_number}\n${USPS_TRACKING_URL}?tLabels=${label.tracking_number}`,
       'Tracking starts when USPS first scans the package. Reply to this email to reach the sender.',

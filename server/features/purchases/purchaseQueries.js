@@ -9,8 +9,10 @@ export function insertPurchase(database, purchase) {
   return queryRow(
     database,
     `insert into purchases (user_id, idempotency_key, rate_ids, label_format, amount_cents,
-       discount_cents, deadline_at, due_at, created_at)
-     values ($1, $2, $3, $4, $5, $6, $7, $8, $8) returning *`,
+       discount_cents, deadline_at, due_at, created_at, subscription_ids)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $8,
+       array(select id from subscriptions where user_id = $1))
+     returning *`,
     [userId, idempotencyKey, rateIds, labelFormat, amountCents, discountCents, deadlineAt, now],
   );
 }

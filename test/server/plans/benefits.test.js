@@ -199,3 +199,14 @@ test('the estimate ignores labels older than 30 days', async () => {
   server.clock.advance(31 * DAY_SECONDS);
   assert.equal((await getOverview(client)).savings.recent.estimated_cents, 0);
 });
+
+test('a subscription restored after account deletion keeps its used cap', async () => {
+  const client = await server.signUp();
+  const storePurchase = await subscribeToPlus(client, controls, { days: 365 });
+  const label = await buyLabel(client);
+  await client.delete('/v1/account');
+  await server.runJobs();
+  const newClient = await server.signUp();
+  await newClient.post('/v1/subscription', storePurchase);
+  assert.equal((await getOverview(newClient)).discount.used_cap_cents, label.discount_cents);
+});
