@@ -7,6 +7,9 @@ export const MAX_LOOKUP_NUMBER_COUNT = 500;
 const MAX_QUERY_LENGTH = 100_000;
 const MAX_TERMS_LENGTH = 300;
 
+// Words that are copied along with a number, as in "USPS tracking no: 9400…".
+const NUMBER_CAPTION = /\b(usps|tracking|number|no)\b/gi;
+
 // Folded text has no line break, so a search term can never span two tags.
 const TAG_DELIMITER = '\n';
 
@@ -18,7 +21,7 @@ const TAG_DELIMITER = '\n';
  */
 
 function splitTerms(text) {
-  return uniq(foldText(text).split(' ').filter(Boolean));
+  return uniq(foldText(text).split(/[ ,;]/).filter(Boolean));
 }
 
 /** @returns {LabelSearch} */
@@ -30,7 +33,9 @@ export function parseLabelSearch(query) {
   if (trackingNumbers.length > 1) {
     return { terms: [], trackingNumbers: uniq(trackingNumbers), isBatch: true };
   }
-  const words = splitTerms(remainingText).filter((term) => /[\p{L}\p{N}]/u.test(term));
+  const words = splitTerms(remainingText.replace(NUMBER_CAPTION, '')).filter((term) =>
+    /[\p{L}\p{N}]/u.test(term),
+  );
   return words.length === 0
     ? { terms: [], trackingNumbers, isBatch: false }
     : { terms: [...words, foldText(trackingNumbers[0])], trackingNumbers: [], isBatch: false };

@@ -11,8 +11,8 @@ const S10_WEIGHTS = [8, 6, 4, 2, 3, 5, 9, 7];
 // "420" followed by a ZIP+4 or a 5-digit ZIP Code.
 const ROUTING_PREFIX_LENGTHS = [12, 8];
 
-// Looser than the formats, so that a mistyped number is still reported as not found.
-const CANDIDATE_PATTERN = /\b(\d{20,38}|[A-Z]{2}\d{9}[A-Z]{2})\b/g;
+// Looser than the formats, so that a mistyped or UPS number is still reported as not found.
+const CANDIDATE_PATTERN = /\b(\d{20,38}|[A-Z]{2}\d{9}[A-Z]{2}|1Z[A-Z\d]{16})\b/g;
 
 // Applied in order: IMpb, a mistyped IMpb, the 20-digit format, S10.
 const GROUPED_PATTERNS = [

@@ -35,6 +35,18 @@ test('one number beside punctuation is a lookup', () => {
   assert.deepEqual(parseLabelSearch(`#${NUMBER},`).trackingNumbers, [NUMBER]);
 });
 
+test('one number after its caption is a lookup', () => {
+  assert.deepEqual(parseLabelSearch(`USPS Tracking No.: ${NUMBER}.`).trackingNumbers, [NUMBER]);
+});
+
+test('a UPS number counts as a number in a batch', () => {
+  assert.equal(parseLabelSearch(`${NUMBER} 1Z999AA10123456784`).isBatch, true);
+});
+
+test('a comma separates terms', () => {
+  assert.equal(matchesLabel('nunez, boston'), true);
+});
+
 test('a repeated number is looked up once', () => {
   assert.deepEqual(parseLabelSearch(`${NUMBER} ${NUMBER}`).trackingNumbers, [NUMBER]);
 });
