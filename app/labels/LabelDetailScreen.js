@@ -10,7 +10,11 @@ export default function LabelDetailScreen({ route }) {
   const query = useLabel(route.params.id);
   const label = query.data?.label;
   const footer = label?.pdf_url && (
-    <PrintControls labelIds={[label.id]} printLabel={t('print.reprint')} />
+    <PrintControls
+      labelIds={[label.id]}
+      hasCustomsForm={Boolean(label.shipment.customs)}
+      printLabel={t('print.reprint')}
+    />
   );
 
   // A notification can change the id while this screen is open; the key resets unsaved edits.

@@ -71,7 +71,15 @@ export default function LabelReadyScreen({ navigation, route }) {
           onPress={() => navigation.goBack()}
         />
       }
-      footer={label && <PrintControls labelIds={[id]} printLabel={t('ready.print')} />}
+      footer={
+        label && (
+          <PrintControls
+            labelIds={[id]}
+            hasCustomsForm={Boolean(label.shipment.customs)}
+            printLabel={t('ready.print')}
+          />
+        )
+      }
     >
       <QueryView query={labelQuery}>
         {() => (
