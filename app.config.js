@@ -15,6 +15,9 @@ export default {
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
     supportsTablet: true,
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     config: { usesNonExemptEncryption: false },
     // Set here because the wallet library's config plugin would also enable Google's wallet API.
     entitlements: { 'com.apple.developer.in-app-payments': [APPLE_PAY_MERCHANT_ID] },

@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { createNumberField, createRefinement, textField } from './fields.js';
 import { OUNCES_PER_POUND, parseInches, parseOunces, roundMeasurement } from './numbers.js';
 
-export const MIN_WEIGHT_OZ = 1;
+const MIN_WEIGHT_OZ = 1;
 export const MAX_WEIGHT_OZ = 70 * OUNCES_PER_POUND;
-export const MAX_LENGTH_IN = 108;
-export const MAX_LENGTH_PLUS_GIRTH_IN = 130;
+const MAX_LENGTH_IN = 108;
+const MAX_LENGTH_PLUS_GIRTH_IN = 130;
 const MAX_SAVED_PACKAGE_NAME_LENGTH = 40;
 
 /** Usable inside dimensions of USPS flat-rate packaging, longest first. Some come in two shapes. */
@@ -23,8 +23,7 @@ export const FLAT_RATE_DIMENSIONS = {
 
 export const FLAT_RATE_TYPES = Object.keys(FLAT_RATE_DIMENSIONS);
 export const PACKAGE_TYPES = ['box', 'envelope', ...FLAT_RATE_TYPES];
-export const DIMENSION_FIELDS = ['length_in', 'width_in', 'height_in'];
-export const PACKAGE_FIELDS = ['package_type', ...DIMENSION_FIELDS, 'weight_oz'];
+const DIMENSION_FIELDS = ['length_in', 'width_in', 'height_in'];
 
 export function isFlatRate(packageType) {
   return FLAT_RATE_TYPES.includes(packageType);

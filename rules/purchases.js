@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createOptionalField } from './fields.js';
 
 const MAX_RATE_ID_LENGTH = 64;
 
@@ -7,7 +8,10 @@ export const purchaseSchema = z.object({
   rate_ids: z
     .array(z.string('Choose a rate.').max(MAX_RATE_ID_LENGTH, 'Choose a rate.'), 'Choose a rate.')
     .min(1, 'Choose a rate.'),
-  label_format: z.enum(['pdf', 'qr'], 'Choose a printed label or a QR code.').default('pdf'),
+  label_format: createOptionalField(
+    z.enum(['pdf', 'qr'], 'Choose a printed label or a QR code.'),
+    'pdf',
+  ),
 });
 
 /** A Label Broker QR code is for domestic parcels with no customs form and no hazardous goods. */

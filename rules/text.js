@@ -39,7 +39,7 @@ export function transliterateText(text) {
 }
 
 /** USPS prints ASCII only. */
-export function isPrintable(text) {
+function isPrintable(text) {
   return /^[ -~]*$/.test(transliterateText(text));
 }
 

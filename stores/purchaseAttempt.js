@@ -4,7 +4,7 @@ import { createUserStore } from './userStores';
  * The purchase being paid for, saved before its first request so that a restart finds its result:
  * `{idempotencyKey, request, draftId, isBatch, purchaseId?}`, or null.
  */
-export const usePurchaseAttemptStore = createUserStore('purchaseAttempt', { attempt: null });
+const usePurchaseAttemptStore = createUserStore('purchaseAttempt', { attempt: null });
 
 export function getPurchaseAttempt() {
   return usePurchaseAttemptStore.getState().attempt;

@@ -44,7 +44,9 @@ ${Object.entries(properties).map(renderField).join('')}<button>Send</button></fo
 
 function createHandler({ schema = z.object({}), run }) {
   return async (request, response) => {
-    const result = schema.safeParse(omitBy(request.body, (value) => value === ''));
+    const result = schema.safeParse(
+      omitBy(request.body, (value) => value === '' || value === null),
+    );
     if (result.success) {
       response.json((await run(result.data)) ?? {});
     } else {

@@ -13,7 +13,7 @@ export const NEW_CARD = {
   save: false,
 };
 
-export function generateCredentials() {
+function generateCredentials() {
   return { email: `user-${randomUUID().slice(0, 8)}@example.com`, password: 'a long password' };
 }
 

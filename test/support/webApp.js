@@ -5,8 +5,7 @@ import { startTestServer } from './testServer.js';
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
-export const WEB_BUILD_DIRECTORY =
-  process.env.WEB_BUILD_DIRECTORY ?? `${ROOT_DIRECTORY}dev/dist/web`;
+const WEB_BUILD_DIRECTORY = process.env.WEB_BUILD_DIRECTORY ?? `${ROOT_DIRECTORY}dev/dist/web`;
 
 /** Runs `expo export`. Without EXPO_PUBLIC_API_URL, a web build calls the server that serves it. */
 export function runExpoExport(args) {

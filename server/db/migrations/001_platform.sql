@@ -1,5 +1,4 @@
 -- Up Migration
-create extension if not exists pg_trgm;
 create extension if not exists btree_gin;
 
 -- Layout required by @socket.io/postgres-adapter.
