@@ -1,5 +1,3 @@
-import { selectCurrentDraft, useDraftsStore } from '../../stores/drafts';
-import RedirectHome from '../navigation/RedirectHome';
 import AddressScreen from './AddressScreen';
 import CheckoutScreen from './CheckoutScreen';
 import CustomsScreen from './CustomsScreen';
@@ -7,14 +5,7 @@ import LabelReadyScreen from './LabelReadyScreen';
 import PackageScreen from './PackageScreen';
 import PurchasingScreen from './PurchasingScreen';
 import RatesScreen from './RatesScreen';
-
-/** Gives a step the current `draft`. */
-function withDraft(StepComponent) {
-  return function DraftStep(props) {
-    const draft = useDraftsStore(selectCurrentDraft);
-    return draft ? <StepComponent key={draft.id} draft={draft} {...props} /> : <RedirectHome />;
-  };
-}
+import { withDraft } from './withDraft';
 
 export const SHIP_SCREENS = [
   { name: 'Address', component: withDraft(AddressScreen), path: 'ship/address' },
