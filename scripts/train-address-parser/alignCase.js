@@ -31,12 +31,7 @@ function isFieldValue(field, value, expected) {
   );
 }
 
-function findFieldTokens(tokens, field, expected) {
-  // A region or country is searched for after the city, where words such as "in" and "us" are not prose.
-  const firstIndex =
-    field === 'region' || field === 'country'
-      ? tokens.findIndex(({ label }) => label === 'city') + 1
-      : 0;
+function findFirstOccurrence(tokens, field, expected, firstIndex) {
   for (let start = firstIndex; start < tokens.length; start += 1) {
     for (let end = start + 1; end <= tokens.length && !tokens[end - 1].label; end += 1) {
       const candidate = tokens.slice(start, end);
@@ -49,6 +44,25 @@ function findFieldTokens(tokens, field, expected) {
     }
   }
   return [];
+}
+
+function findFieldTokens(tokens, field, expected) {
+  // A region or country is searched for after the city, where words such as "in" and "us" are not prose.
+  const firstIndex =
+    field === 'region' || field === 'country'
+      ? tokens.findIndex(({ label }) => label === 'city') + 1
+      : 0;
+  const occurrence = findFirstOccurrence(tokens, field, expected, firstIndex);
+  if (field !== 'city' || !expected.region || isFieldValue('region', expected.city, expected))
+    return occurrence;
+  // In "Dover Apartments, Dover, DE", the city is the second occurrence.
+  const repetition = findFirstOccurrence(
+    tokens,
+    field,
+    expected,
+    tokens.indexOf(occurrence.at(-1)) + 1,
+  );
+  return expected.country === 'US' && repetition.length > 0 ? repetition : occurrence;
 }
 
 /** Labels the words of fields that the case leaves unscored, by their position. */
@@ -74,7 +88,7 @@ function writeMarkup(text, tokens) {
   return pieces.join('');
 }
 
-/** Returns the case as markup, or undefined when a value is not a contiguous part of its text. */
+/** Returns the case as markup, or undefined when its values cannot be aligned with its text. */
 export function alignCase({ text: pastedText, expected, setName }) {
   if (!expected.city) return undefined;
   const text = simplifyLayout(normalizeText(pastedText));
@@ -85,5 +99,7 @@ export function alignCase({ text: pastedText, expected, setName }) {
     for (const token of fieldTokens) token.label = field;
   }
   if (setName !== 'paste') labelUnscoredTokens(tokens, expected);
+  // A word of a bare US address that belongs to no field is a labelling error, which the model would memorize.
+  if (setName === 'us-public' && tokens.some(({ label }) => !label)) return undefined;
   return writeMarkup(text, tokens);
 }

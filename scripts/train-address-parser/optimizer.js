@@ -12,12 +12,14 @@ import {
   WEIGHT_COUNT,
 } from '../../server/features/addresses/parser/spanScores.js';
 import { EDGE_STATE, LABELS, STATES } from '../../server/features/addresses/parser/states.js';
+import { randomizer } from './random.js';
 
 const INITIAL_SQUARED_GRADIENT = 0.3;
 const MIN_GRADIENT = 0.002;
 const MIN_LOG_PROBABILITY = -10;
 // Softmax-margin training: expected spans must win by this score, which spreads weight over redundant features.
 const MARGIN = 1.5;
+const DROPOUT_GROUP_COUNT = 6;
 
 export function createOptimizer() {
   return {
@@ -97,10 +99,21 @@ function computeTransitionGradients({ forward, backward, transitions, logTotal }
   return gradients;
 }
 
+/** Removes one random group of feature rows, so that no label depends on a few memorized features. */
+function applyDropout({ tokenRows, boundaryRows, spanRows }) {
+  const droppedGroup = Math.floor(randomizer.next() * DROPOUT_GROUP_COUNT);
+  const filterRows = (rows) => rows.filter((row) => row % DROPOUT_GROUP_COUNT !== droppedGroup);
+  return {
+    tokenRows: tokenRows.map(filterRows),
+    boundaryRows: boundaryRows.map(filterRows),
+    spanRows: spanRows.map((rowsByLength) => rowsByLength.map(filterRows)),
+  };
+}
+
 /** Takes one gradient step. An example with a span that is not a candidate (too long, for instance) is skipped. */
 export function trainOnExample(optimizer, { tokens, spans }) {
   if (tokens.length === 0) return;
-  const features = extractFeatures(tokens);
+  const features = applyDropout(extractFeatures(tokens));
   if (spans.some(({ start, end }) => end - start > features.spanRows[start].length)) return;
   const scores = scoreSpans({ weights: optimizer.weights, scale: 1 }, features);
   for (const { start, end, state } of spans) {

@@ -4,8 +4,28 @@ import { listRegionNames, worldCities, zipCodes } from './datasets.js';
 import { sampleBoolean, sampleItem } from './random.js';
 import { inventWord } from './wordGenerators.js';
 
+const CITY_ABBREVIATIONS = {
+  North: ['N', 'N.', 'No.'],
+  South: ['S', 'S.', 'So.'],
+  East: ['E', 'E.'],
+  West: ['W', 'W.'],
+  Saint: ['St', 'St.'],
+  Fort: ['Ft', 'Ft.'],
+  Mount: ['Mt', 'Mt.'],
+  Beach: ['Bch'],
+  Heights: ['Hts', 'Hgts'],
+  Village: ['Vlg'],
+  Valley: ['Vly'],
+  Lake: ['Lk'],
+  City: ['Cty'],
+};
+
 const citiesByCountry = groupBy(worldCities, 'country');
 const civilianZipCodes = zipCodes.filter(({ state }) => !['AA', 'AE', 'AP'].includes(state));
+const zipCodesByPrefix = groupBy(civilianZipCodes, ({ zip }) => zip.slice(0, 3));
+const directionalZipCodes = civilianZipCodes.filter(({ city }) =>
+  /^(?:North|South|East|West) /.test(city),
+);
 const puertoRicoZipCodes = zipCodes.filter(({ state }) => state === 'PR');
 
 export const POPULATED_COUNTRIES = Object.keys(citiesByCountry).filter(
@@ -19,8 +39,20 @@ function getCountryName(country) {
   return new Intl.DisplayNames([language, 'en'], { type: 'region' }).of(country);
 }
 
+function abbreviateCity(city) {
+  return city.replace(/[A-Z]\w+/g, (word) => sampleItem(CITY_ABBREVIATIONS[word] ?? [word]));
+}
+
 function createDomesticGenerators() {
-  const { zip, city, state } = sampleItem(civilianZipCodes);
+  // Cities that start with a direction are oversampled, since that word could also end the street.
+  const {
+    zip: ownZip,
+    city,
+    state,
+  } = sampleItem(sampleBoolean(0.05) ? directionalZipCodes : civilianZipCodes);
+  // A ZIP code also serves towns near the one that the table lists.
+  const zip = sampleBoolean(0.12) ? sampleItem(zipCodesByPrefix[ownZip.slice(0, 3)]).zip : ownZip;
+  const writtenCity = sampleBoolean(0.3) ? abbreviateCity(city) : city;
   const stateNames = listRegionNames('US')
     .filter(([, code]) => code === state)
     .map(([name]) => name);
@@ -33,7 +65,7 @@ function createDomesticGenerators() {
       expand('{unlistedCity}'),
     ]);
   return {
-    city: (expand) => (sampleBoolean(0.87) ? city : sampleUnconfirmedCity(expand)),
+    city: (expand) => (sampleBoolean(0.88) ? writtenCity : sampleUnconfirmedCity(expand)),
     regionCode: () => (sampleBoolean(0.02) ? `${state[0]}.${state[1]}.` : state),
     regionName: () => (sampleBoolean(0.7) ? stateNames[0] : sampleItem(stateNames)) ?? state,
     zipCode: () => zip,

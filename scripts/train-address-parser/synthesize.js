@@ -46,6 +46,11 @@ const CASE_TRANSFORMS = [
   { weight: 14, value: (text) => text.toLowerCase() },
   { weight: 6, value: (text) => text.toUpperCase() },
 ];
+const LISTING_CASE_TRANSFORMS = [
+  { weight: 55, value: (text) => text },
+  { weight: 35, value: (text) => text.toLowerCase() },
+  { weight: 10, value: (text) => text.toUpperCase() },
+];
 
 function createGenerators(country) {
   return {
@@ -111,13 +116,28 @@ export function synthesizePaste(publicAddresses) {
   );
 }
 
+/** Writes `address` on one line, with some, all or none of its commas and in any case. */
+function formatListing(address) {
+  const line = address.replaceAll(LINE_BREAK, sampleBoolean(0.6) ? ', ' : ' ');
+  return transformText(
+    sampleBoolean(0.15) ? line.replaceAll(', ', ' ') : line,
+    sampleWeighted(LISTING_CASE_TRANSFORMS),
+  );
+}
+
 /** Returns a US address as markup, on one line and without a recipient, as in a business directory. */
 export function synthesizeListing() {
-  const address = createExpander(createGenerators('US'))('{address.US}').replaceAll(
-    LINE_BREAK,
-    ', ',
+  return formatListing(createExpander(createGenerators('US'))('{address.US}'));
+}
+
+/** Returns one of `publicAddresses` with other digits in another city, so that the model cannot memorize it. */
+export function synthesizeRelocatedListing(publicAddresses) {
+  const [deliveryLines] = sampleItem(publicAddresses).split(/[,\s]*«city:/);
+  const renumberedLines = transformText(deliveryLines, (text) =>
+    text.replace(/[1-9]/g, () => sampleItem('123456789')),
   );
-  return sampleBoolean(0.4) ? address.toLowerCase() : address;
+  const lastLine = createExpander(createGenerators('US'))('{usLastLine}');
+  return formatListing(renumberedLines + LINE_BREAK + lastLine);
 }
 
 /** Returns a foreign address as markup, in the lower-case, one-line style of map data exports. */

@@ -10,7 +10,7 @@ import { trainModel } from './trainModel.js';
 
 const { values: options, positionals } = parseArgs({
   allowPositionals: true,
-  options: { steps: { type: 'string', default: '120000' }, 'hold-out': { type: 'string' } },
+  options: { steps: { type: 'string', default: '200000' }, 'hold-out': { type: 'string' } },
 });
 const [casesDirectory] = positionals;
 if (!casesDirectory) {

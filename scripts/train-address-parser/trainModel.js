@@ -3,7 +3,12 @@ import { alignCase } from './alignCase.js';
 import { createExample, transformText } from './markup.js';
 import { createOptimizer, quantizeWeights, trainOnExample } from './optimizer.js';
 import { sampleBoolean, sampleItem, sampleWeighted } from './random.js';
-import { synthesizeListing, synthesizeMapExport, synthesizePaste } from './synthesize.js';
+import {
+  synthesizeListing,
+  synthesizeMapExport,
+  synthesizePaste,
+  synthesizeRelocatedListing,
+} from './synthesize.js';
 
 const INITIAL_LEARNING_RATE = 0.15;
 
@@ -25,10 +30,11 @@ export function trainModel(cases, stepCount) {
     .map(alignCase)
     .filter(Boolean);
   const sources = [
-    { weight: 68, value: () => synthesizePaste(publicAddresses) },
-    { weight: 10, value: synthesizeListing },
+    { weight: 60, value: () => synthesizePaste(publicAddresses) },
+    { weight: 20, value: synthesizeListing },
+    { weight: 4, value: () => synthesizeRelocatedListing(publicAddresses) },
     { weight: 8, value: synthesizeMapExport },
-    { weight: 14, value: () => perturbCase(sampleItem(alignedCases)) },
+    { weight: 8, value: () => perturbCase(sampleItem(alignedCases)) },
   ];
   const optimizer = createOptimizer();
   for (let step = 0; step < stepCount; step += 1) {

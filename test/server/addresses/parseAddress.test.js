@@ -82,6 +82,42 @@ test('the ZIP code decides whether a direction belongs to the city', () => {
   assertFields('20 elm st north haven ct 06473', { street1: '20 elm st', city: 'north haven' });
 });
 
+const STREET_BY_KIND = {
+  'a highway without a house number': 'Highway 49 North',
+  'a mile marker': 'Mi 7 Haines Hwy',
+  'a shopping center': 'Northtown Shopping Center',
+  'a numbered loop': '1400 NE Loop 410',
+  'a Utah grid address': '1200 E 400 S',
+  'a Wisconsin grid address': 'N165 W2123 Tartan Ct',
+  'a fractional house number': '412 1/2 Elm Street',
+  'a rural route and box': 'RR 2 Box 118',
+};
+
+for (const [kind, street1] of Object.entries(STREET_BY_KIND)) {
+  test(`${kind} is one street line`, () => {
+    assertFields(`${street1}, Ocala, FL 34471`, { street1, street2: '', city: 'Ocala' });
+  });
+}
+
+test('a number after a named street is the unit', () => {
+  assertFields('58 ridge road 212, ocala fl 34471', { street1: '58 ridge road', street2: '212' });
+});
+
+test('a spelled-out quadrant stays in the street', () => {
+  assertFields('4201 Georgia Avenue Northwest, Washington, DC 20011', {
+    street1: '4201 Georgia Avenue Northwest',
+  });
+});
+
+test('a PO Box and a street are both kept', () => {
+  const { street1, street2 } = parseAddress('PO Box 12, 15 Pine St, Dover DE 19901').address;
+  assert.deepEqual([street1, street2].sort(), ['15 Pine St', 'PO Box 12']);
+});
+
+test('a state code after the ZIP code is not read as a country', () => {
+  assertFields('15 Pine St Dover 19901 DE', { region: 'DE', country: 'US' });
+});
+
 test('a nine-digit ZIP code gets its hyphen', () => {
   assertFields('418 MAPLE AVE BURLINGTON VT 054011234', { postal_code: '05401-1234' });
 });

@@ -5,7 +5,7 @@ import { annotateTokens } from './annotateTokens.js';
 import { labelSpans } from './labelSpans.js';
 import { simplifyLayout } from './layouts.js';
 import { findRegionCode, formatZipCode } from './places.js';
-import { findTerritoryCode, reassignItalianProvince, resolveCountry } from './resolveCountry.js';
+import { findTerritoryCode, reassignRegionCode, resolveCountry } from './resolveCountry.js';
 import { selectSpans } from './selectSpans.js';
 import { getSpanText } from './spanText.js';
 import { normalizeText, toPlaceKey } from './text.js';
@@ -37,7 +37,7 @@ function findAddress(model, text) {
   const spanTexts = mapValues(spansByField, (fieldSpans, field) =>
     fieldSpans.map((span) => getSpanText(text, tokens, span)).join(field === 'name' ? ' ' : ', '),
   );
-  const fields = reassignItalianProvince(spanTexts);
+  const fields = reassignRegionCode(spanTexts);
   const { country, isCertain: isCountryCertain } = resolveCountry(fields);
   const address = {
     ...fields,

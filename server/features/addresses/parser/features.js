@@ -6,6 +6,11 @@ import { isLineStart } from './tokenize.js';
 export const MAX_SPAN_LENGTH = 10;
 export const FEATURE_ROW_COUNT = 262_139;
 
+const LAST_LINE_MATCH_TYPES = new Set(['cityOfZip', 'cityOfState', 'stateOfZip']);
+const LAST_LINE_LOOKAHEAD_TOKEN_COUNT = 12;
+const CONTEXT_TOKEN_COUNT = 5;
+const STREET_TYPE_CATEGORIES = new Set(['streetType', 'st', 'dr', 'regionstreetType', 'route']);
+
 const EDGE_TOKEN = {
   key: '',
   gap: 'edge',
@@ -16,11 +21,12 @@ const EDGE_TOKEN = {
 };
 
 function hashFeatures(features) {
-  return features.map((feature) => hashString(feature) % FEATURE_ROW_COUNT);
+  // A 30-bit hash is a small integer in V8, so the remainder avoids floating-point division.
+  return features.map((feature) => (hashString(feature) >>> 2) % FEATURE_ROW_COUNT);
 }
 
 /** Features of a token, wherever it lies in its span. */
-function listTokenFeatures(token, coveringMatchTypes) {
+function listTokenFeatures(token) {
   const { key, category, shape, lexicalType, caption, line } = token;
   return [
     `word ${token.digitCount > 1 ? shape : key}`,
@@ -35,7 +41,34 @@ function listTokenFeatures(token, coveringMatchTypes) {
     `line ${line.type}`,
     `lineBefore ${line.previousType} ${line.type}`,
     `lineAfter ${line.type} ${line.nextType}`,
-    ...Array.from(coveringMatchTypes, (type) => `inside ${type}`),
+  ];
+}
+
+function getCategorySymbol(token) {
+  return token.digitCount === token.key.length ? '9' : token.category;
+}
+
+function isDeliveryWord({ category }) {
+  return STREET_TYPE_CATEGORIES.has(category) || category === 'box';
+}
+
+/** Tells whether `tokens` hold a number, and a street type or box. */
+function describeContext(tokens) {
+  return `${tokens.some((token) => token.digitCount > 0)} ${tokens.some(isDeliveryWord)}`;
+}
+
+/** Features of the surroundings of token `index`, which locate it before, in or after the delivery line. */
+function listContextFeatures(tokens, index, { country }) {
+  const [previous, symbol, next] = [-1, 0, 1].map((offset) =>
+    getCategorySymbol(tokens[index + offset] ?? EDGE_TOKEN),
+  );
+  const before = describeContext(tokens.slice(Math.max(index - CONTEXT_TOKEN_COUNT, 0), index));
+  const after = describeContext(tokens.slice(index + 1, index + 1 + CONTEXT_TOKEN_COUNT));
+  const isDomestic = country === 'US';
+  return [
+    `bigram ${isDomestic} ${previous} ${tokens[index].gap} ${symbol}`,
+    `trigram ${isDomestic} ${previous} ${symbol} ${next}`,
+    `context ${isDomestic} ${before} ${after} ${symbol === '9'}`,
   ];
 }
 
@@ -70,7 +103,11 @@ function listBoundaryFeatures(tokens, index, { country, matchesByStart }) {
     `lexicals ${left.lexicalType} ${gap} ${right.lexicalType}`,
     `captions ${left.caption} ${gap} ${right.caption}`,
     `countryGap ${country} ${left.digitCount > 0} ${gap} ${right.digitCount > 0}`,
-    ...(matchesByStart[index] ?? []).map(({ type, end }) => `before ${type} ${end - index > 1}`),
+    ...(matchesByStart[index] ?? []).flatMap(({ type, end }) => [
+      `before ${type} ${end - index > 1}`,
+      `wordBefore ${type} ${left.gap} ${leftWord} ${gap}`,
+      `categoriesBefore ${type} ${farLeft.category} ${left.gap} ${left.category} ${gap}`,
+    ]),
   ];
 }
 
@@ -87,6 +124,22 @@ function describePattern(spanTokens, getSymbol) {
   return pattern;
 }
 
+/** Features of what follows a span's first street type, which separate "NE Loop 410" from "Oak Loop 410". */
+function listStreetTypeFeatures(spanTokens) {
+  const typeIndex = spanTokens.findIndex(({ category }) => STREET_TYPE_CATEGORIES.has(category));
+  if (typeIndex === -1 || typeIndex === spanTokens.length - 1) return [];
+  const hasStreetName = spanTokens
+    .slice(0, typeIndex)
+    .some(
+      (token, index) => token.category !== 'direction' && (index > 0 || token.digitCount === 0),
+    );
+  const remainder = spanTokens.slice(typeIndex + 1);
+  return [
+    `afterStreetType ${hasStreetName} ${describePattern(remainder, getCategorySymbol)}`,
+    `afterStreetWord ${hasStreetName} ${spanTokens[typeIndex].key} ${getCategorySymbol(remainder[0])}`,
+  ];
+}
+
 /** Features of the tokens from `start` to `end` (exclusive) as one unit. */
 function listSpanFeatures(tokens, start, end, { country, matchesByStart }) {
   const spanTokens = tokens.slice(start, end);
@@ -101,11 +154,12 @@ function listSpanFeatures(tokens, start, end, { country, matchesByStart }) {
     `outline ${outline}`,
     `outlineGaps ${first.gap} ${outline} ${next.gap}`,
     `outlineCountry ${country} ${outline}`,
-    `pattern ${describePattern(spanTokens, (token) => (token.digitCount === token.key.length ? '9' : token.category))}`,
+    `pattern ${describePattern(spanTokens, getCategorySymbol)}`,
     `ends ${first.category} ${last.category}`,
     `tail ${country === 'US'} ${first.digitCount > 0} ${spanTokens.at(-2)?.category} ${last.digitCount > 0 ? '9' : last.category}`,
     `neighbors ${previous.category} ${next.category}`,
     `digits ${digitCount} ${isNumeric}`,
+    ...listStreetTypeFeatures(spanTokens),
   ];
   if (length <= 4 && digitCount === 0) {
     features.push(`lexicalPattern ${spanTokens.map((token) => token.lexicalType)}`);
@@ -125,6 +179,9 @@ function listSpanFeatures(tokens, start, end, { country, matchesByStart }) {
       `matchAfter ${type} ${previous.category}`,
       `matchBefore ${type} ${next.category}`,
     );
+    // "Little Rock" is less likely to be the city when "North Little Rock" also matches.
+    const longerMatch = matchesByStart[start - 1]?.find((match) => match.end === end);
+    if (longerMatch) features.push(`suffixOfMatch ${type} ${longerMatch.type}`);
   }
   return features;
 }
@@ -139,23 +196,33 @@ function listSpanEnds(tokens, start) {
   return ends;
 }
 
-function collectCoveringMatchTypes(matchesByStart) {
-  const typesByToken = matchesByStart.map(() => new Set());
+/** Returns, for each token, features of the place matches that cover it and of a US city or state that follows it. */
+function collectMatchFeatures(matchesByStart) {
+  const featuresByToken = matchesByStart.map(() => new Set());
+  const addFeature = (feature, start, end) => {
+    for (const features of featuresByToken.slice(Math.max(start, 0), end)) features.add(feature);
+  };
   matchesByStart.forEach((matches, start) => {
     for (const { type, end } of matches) {
-      for (let index = start; index < end; index += 1) typesByToken[index].add(type);
+      addFeature(`inside ${type}`, start, end);
+      if (LAST_LINE_MATCH_TYPES.has(type))
+        addFeature(`precedes ${type}`, start - LAST_LINE_LOOKAHEAD_TOKEN_COUNT, start);
     }
   });
-  return typesByToken;
+  return featuresByToken;
 }
 
 /** Returns weight table rows for each token, each boundary and each span (`spanRows[start][length - 1]`). */
 export function extractFeatures(tokens) {
   const places = findPlaceMatches(tokens);
-  const matchTypes = collectCoveringMatchTypes(places.matchesByStart);
+  const matchFeatures = collectMatchFeatures(places.matchesByStart);
   return {
     tokenRows: tokens.map((token, index) =>
-      hashFeatures(listTokenFeatures(token, matchTypes[index])),
+      hashFeatures([
+        ...listTokenFeatures(token),
+        ...listContextFeatures(tokens, index, places),
+        ...matchFeatures[index],
+      ]),
     ),
     boundaryRows: Array.from({ length: tokens.length + 1 }, (_, index) =>
       hashFeatures(listBoundaryFeatures(tokens, index, places)),

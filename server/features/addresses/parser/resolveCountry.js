@@ -60,13 +60,23 @@ function rankCountries(fields) {
   );
 }
 
-/** Moves the code in "Via Roma 4, 50131 Firenze FI" from `country` to `region`: it is a province, not Finland. */
-export function reassignItalianProvince(fields) {
-  const isProvince =
-    !fields.region &&
-    hasItalianFormat(fields) &&
-    hasEntry('countryRegion', `IT:${toPlaceKey(fields.country)}`);
-  return isProvince ? { ...fields, region: fields.country, country: '' } : fields;
+function isCountryItalianProvince(fields) {
+  return hasItalianFormat(fields) && hasEntry('countryRegion', `IT:${toPlaceKey(fields.country)}`);
+}
+
+function isCountryStateOfCity({ city, postal_code: postalCode, country }) {
+  const zipCode = formatZipCode(postalCode).slice(0, 5);
+  return (
+    hasEntry('zipCity', `${zipCode}:${toPlaceKey(city)}`) &&
+    isZipCodeInState(zipCode, findRegionCode('US', toPlaceKey(country)))
+  );
+}
+
+/** Moves the code in "50131 Firenze FI" or "Dover 19901 DE" from `country` to `region`. */
+export function reassignRegionCode(fields) {
+  const isRegion =
+    !fields.region && (isCountryItalianProvince(fields) || isCountryStateOfCity(fields));
+  return isRegion ? { ...fields, region: fields.country, country: '' } : fields;
 }
 
 /** Returns the code of a US territory that is written as the country, or ''. */

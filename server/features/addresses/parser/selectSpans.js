@@ -131,7 +131,7 @@ export function selectSpans(tokens, allSpans) {
   return {
     name: selectName(tokens, spans, anchor),
     company: selectLabel('company'),
-    street1: selectLabel('street1'),
+    street1: [anchor],
     street2: selectStreet2(tokens, spans, anchor),
     city: selectNearest(filterByLabel(spans, 'city'), cityAnchor),
     region: selectNearest(filterByLabel(spans, 'region'), cityAnchor),

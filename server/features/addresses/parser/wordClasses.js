@@ -25,14 +25,16 @@ const WORDS_BY_CLASS = {
     'strasse weg gasse platz straat laan vej vag gata gade utca iela cesta tee caddesi sokak chome',
   unit: `apt apartment suite ste unit rm room bldg bld building lot spc space trlr pmb dept ph penthouse flat level
     msc ms mailbox app appartement apto apartamento sala bloco conj casa depto int interno scala bat batiment
-    escalier wohnung whg bureau`,
+    escalier wohnung whg bureau suites blg hangar hngr slip mailstop`,
   floor: 'fl flr floor etage piso andar piano og stock',
   position:
-    'rear front frnt upper lower uppr lowr basement bsmt upstairs downstairs ground top hinterhaus',
+    'rear front frnt upper lower uppr lowr basement bsmt upstairs downstairs ground top hinterhaus lobby lbby ofc mezzanine concourse storefront',
   district:
     'urb urbanizacion urbanization col colonia fracc fraccionamiento bairro jardim vila cond condominio bo barrio centro',
   building:
     'hall tower towers apartments apts lofts flats house cottage residence mall mansion lodge',
+  mile: 'mile mi milepost mp',
+  reference: 'acct account customer invoice',
   military: 'apo fpo dpo',
   honorific: `mr mrs miss mx prof professor rev pastor hon sir mme mlle madame monsieur herr herrn frau sra srta dra
     sig sigra dott dhr mevr lic ing sgt ssg sfc ssgt tsgt msgt spc pfc pvt cpl lcpl lt ltjg ltc cpt capt maj cdr lcdr
