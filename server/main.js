@@ -9,6 +9,8 @@ import { waitForStopSignal } from './signals.js';
 
 const settings = loadSettingsOrExit();
 const logger = createLogger({ level: settings.LOG_LEVEL });
+// graphile-worker does not await the query that records a job's result, which an outage can cut off.
+process.on('unhandledRejection', (error) => logger.error({ err: error }, 'unhandled rejection'));
 const pool = createPool({ databaseUrl: settings.DATABASE_URL, logger });
 await migrateDatabase({ pool, logger });
 

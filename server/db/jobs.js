@@ -16,7 +16,11 @@ export async function enqueueJob(database, name, payload, { jobKey, delaySeconds
   );
 }
 
-/** Frees the jobs of a worker pool that has stopped, which would otherwise stay locked for 4 hours. */
-export async function unlockJobs(database, workerPoolId) {
-  await database.query('select graphile_worker.force_unlock_workers($1)', [[workerPoolId]]);
+/** Frees the jobs that a killed server or an outage left locked; the queue itself waits 4 hours. */
+export async function unlockAbandonedJobs({ pool }) {
+  await pool.query(
+    `select graphile_worker.force_unlock_workers(array(
+       select distinct locked_by from graphile_worker.jobs
+       where locked_at < now() - interval '10 minutes'))`,
+  );
 }

@@ -1,3 +1,4 @@
+import { unlockAbandonedJobs } from '../db/jobs.js';
 import { forwardingRoute } from '../http/appLinks.js';
 import { healthRoute } from '../http/health.js';
 import { accountsFeature } from './accounts/index.js';
@@ -35,4 +36,7 @@ export const routes = [
   ...features.flatMap((feature) => feature.routes),
 ];
 export const jobs = Object.assign({}, ...features.map((feature) => feature.jobs));
-export const sweeps = Object.assign({}, ...features.map((feature) => feature.sweeps));
+export const sweeps = Object.assign(
+  { unlockAbandonedJobs },
+  ...features.map((feature) => feature.sweeps),
+);
