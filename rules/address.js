@@ -37,7 +37,7 @@ export const BLANK_ADDRESS = {
 };
 
 // Limits of the USPS label APIs.
-const MAX_LINE_LENGTH = 50;
+export const MAX_LINE_LENGTH = 50;
 const MAX_CITY_LENGTH = 28;
 const MAX_REGION_LENGTH = 40;
 const MAX_POSTAL_CODE_LENGTH = 11;

@@ -1,9 +1,12 @@
-const MINUTE_MS = 60_000;
 const DAY_MINUTES = 24 * 60;
 
-/** @param {Date | string} instant */
+/** @param {Date | string | number} instant */
+export function addSeconds(instant, seconds) {
+  return new Date(new Date(instant).getTime() + seconds * 1000);
+}
+
 export function addMinutes(instant, minutes) {
-  return new Date(new Date(instant).getTime() + minutes * MINUTE_MS);
+  return addSeconds(instant, minutes * 60);
 }
 
 /** Adds periods of 24 hours, not calendar days. */

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createReplyCache } from './db/replyCache.js';
-import { findUserByToken } from './features/accounts/sessions.js';
+import { authenticateRequest, findUserByToken } from './features/accounts/sessions.js';
 import { routes } from './features/index.js';
 import { createExpressApp } from './http/expressApp.js';
 import { createHttpServer } from './http/httpServer.js';
@@ -18,6 +18,7 @@ const CONNECTION_DRAIN_MS = 1000;
  * @property {ReturnType<import('./settings.js').loadSettings>} settings
  * @property {ReturnType<import('./gateways/index.js').createGateways>} gateways
  * @property {import('pino').Logger} logger
+ * @property {(request: import('express').Request) => Promise<object>} authenticateRequest
  * @property {ReturnType<createLiveUpdates>} live
  * @property {ReturnType<createRateLimiter>} rateLimiter
  * @property {ReturnType<createReplyCache>} replyCache
@@ -32,6 +33,7 @@ export function createApp({ pool, gateways, clock, settings, logger, extraRoutes
     clock,
     settings,
     logger,
+    authenticateRequest: (request) => authenticateRequest({ pool, clock }, request),
     tasks: createTaskTracker(),
     replyCache: createReplyCache({ pool, clock }),
     rateLimiter: createRateLimiter({ pool, limits: settings.RATE_LIMITS }),

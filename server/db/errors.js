@@ -9,3 +9,8 @@ const UNAVAILABLE_MESSAGE =
 export function isDatabaseUnavailableError({ code, message }) {
   return UNAVAILABLE_CODE.test(code) || UNAVAILABLE_MESSAGE.test(message);
 }
+
+/** SQLSTATE classes 22 and 23: a value that its column or a constraint does not accept. */
+export function isInvalidDataError({ code }) {
+  return /^2[23]/.test(code);
+}

@@ -11,6 +11,10 @@ export async function queryRow(database, sql, values) {
   return rows[0] ?? null;
 }
 
+export async function pingDatabase(database) {
+  await database.query('select 1');
+}
+
 /** Runs `callback(transaction)`. Commits when it resolves and rolls back when it rejects. */
 export async function runTransaction(pool, callback) {
   const transaction = await pool.connect();

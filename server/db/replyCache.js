@@ -1,9 +1,9 @@
-import { createHash } from 'node:crypto';
 import { addMinutes } from '@parcelwren/rules/time';
+import { computeSha256 } from '../hashing.js';
 import { queryRow } from './queries.js';
 
 function hashKey(key) {
-  return createHash('sha256').update(JSON.stringify(key)).digest();
+  return computeSha256(JSON.stringify(key));
 }
 
 /** Caches JSON replies in PostgreSQL under any JSON-serializable key. */

@@ -1,5 +1,10 @@
 const RENEWAL_MARGIN_SECONDS = 300;
 
+/** When to renew a token that was issued at `now`, in epoch milliseconds. */
+export function computeRenewalTimeMs(now, expiresInSeconds) {
+  return now.getTime() + (expiresInSeconds - RENEWAL_MARGIN_SECONDS) * 1000;
+}
+
 /**
  * Caches one access token and renews it shortly before expiry. Concurrent callers share one fetch.
  *
@@ -14,8 +19,7 @@ export function createTokenCache({ clock, fetchToken }) {
   async function renewToken() {
     try {
       const { token, expiresInSeconds } = await fetchToken();
-      const lifetimeMs = (expiresInSeconds - RENEWAL_MARGIN_SECONDS) * 1000;
-      cached = { token, renewAtMs: clock.now().getTime() + lifetimeMs };
+      cached = { token, renewAtMs: computeRenewalTimeMs(clock.now(), expiresInSeconds) };
       return token;
     } finally {
       pendingRenewal = null;

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import mapValues from 'lodash/mapValues.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { computeSha256 } from '../hashing.js';
 import { ApiError, formatRetryDelay } from './errors.js';
 
 const MINUTE_SECONDS = 60;
@@ -41,7 +41,7 @@ export function createRateLimiter({ pool, limits }) {
   return {
     /** Counts a request by `subject` and throws a 429 ApiError past the limit. */
     async consume(limitName, subject) {
-      const key = createHash('sha256').update(subject).digest('base64url');
+      const key = computeSha256(subject, 'base64url');
       try {
         await limiters[limitName].consume(key);
       } catch (rejection) {

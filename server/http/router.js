@@ -1,5 +1,4 @@
 import { Router } from 'express';
-import { authenticateRequest } from '../features/accounts/sessions.js';
 import { resolveAppUrl } from './appLinks.js';
 import { assertBodyLimits, parseInput, parsePathParams } from './validation.js';
 
@@ -31,7 +30,7 @@ export function getRouteAccess(route) {
 
 async function handleRequest(context, route, request, response) {
   const requiresUser = getRouteAccess(route) === 'user';
-  const user = requiresUser ? await authenticateRequest(context, request) : undefined;
+  const user = requiresUser ? await context.authenticateRequest(request) : undefined;
   assertBodyLimits(request.body);
   const input = {
     params: route.params && parsePathParams(route.params, request.params),

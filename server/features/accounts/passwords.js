@@ -47,11 +47,7 @@ export async function signInWithPassword(context, { email, password }) {
   if (!(await matchesPassword(user, password))) throw new WrongCredentialsError();
   const token = await runTransaction(context.pool, async (transaction) => {
     await assertPasswordUnchanged(transaction, user);
-    return createSession(transaction, {
-      userId: user.id,
-      method: 'password',
-      now: context.clock.now(),
-    });
+    return createSession(transaction, { userId: user.id, now: context.clock.now() });
   });
   return { token, user: await presentUser(context, user) };
 }

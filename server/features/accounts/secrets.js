@@ -1,12 +1,13 @@
-import { createHash, createHmac, randomBytes, randomInt } from 'node:crypto';
+import { createHmac, randomBytes, randomInt } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH } from '@parcelwren/rules/accounts';
+import { computeSha256 } from '../../hashing.js';
 
 export function generateToken() {
   return randomBytes(32).toString('base64url');
 }
 
 export function hashToken(token) {
-  return createHash('sha256').update(token).digest();
+  return computeSha256(token);
 }
 
 export function generateCode() {

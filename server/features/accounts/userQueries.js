@@ -47,9 +47,13 @@ export async function setPasswordHash(database, { userId, passwordHash }) {
   await database.query('update users set password_hash = $2 where id = $1', [userId, passwordHash]);
 }
 
+export async function deletePushToken(database, pushToken) {
+  await database.query('update users set push_token = null where push_token = $1', [pushToken]);
+}
+
 /** A token identifies a device, so registering it removes it from the device's previous account. */
 export async function setPushToken(database, { userId, sessionId, pushToken }) {
-  await database.query('update users set push_token = null where push_token = $1', [pushToken]);
+  await deletePushToken(database, pushToken);
   await database.query('update users set push_token = $2, push_session_id = $3 where id = $1', [
     userId,
     pushToken,

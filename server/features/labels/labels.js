@@ -6,7 +6,7 @@ import { updateTagCounts } from './tagQueries.js';
 
 export const LABEL_NOT_FOUND_MESSAGE = 'We couldn’t find that label.';
 
-async function lockOwnLabel(transaction, user, labelId) {
+export async function lockOwnLabel(transaction, user, labelId) {
   const label = await lockLabel(transaction, labelId);
   if (label?.user_id !== user.id) throw new NotFoundError(LABEL_NOT_FOUND_MESSAGE);
   return label;

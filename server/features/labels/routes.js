@@ -3,14 +3,21 @@ import { labelSearchSchema } from '@parcelwren/rules/labelSearch';
 import { LABEL_STATUSES } from '@parcelwren/rules/labelStatus';
 import { tagsSchema } from '@parcelwren/rules/tags';
 import { z } from 'zod';
+import { cursorSchema } from '../../http/cursors.js';
 import { idParamsSchema } from '../../http/validation.js';
 import { deleteFailedLabel, editLabel, getLabel } from './labels.js';
-import { cursorSchema, searchLabels } from './search.js';
+import { searchLabels } from './search.js';
 import { listUserTags } from './tagQueries.js';
 
 const DEFAULT_PAGE_SIZE = 25;
 const MAX_PAGE_SIZE = 100;
 const MAX_LISTED_TAG_COUNT = 50;
+
+// An empty cursor requests the first page.
+const cursorField = z
+  .string()
+  .transform((text) => text || null)
+  .pipe(cursorSchema.nullable());
 
 export const labelRoutes = [
   {
@@ -20,7 +27,7 @@ export const labelRoutes = [
     query: z.object({
       q: labelSearchSchema.prefault(''),
       tag: textField,
-      cursor: cursorSchema.prefault(''),
+      cursor: cursorField.prefault(''),
       archived: z.stringbool().default(false),
       status: z.enum(LABEL_STATUSES).optional(),
       limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),

@@ -1,24 +1,7 @@
 import { isLookup, listRequiredSubstrings, resolveLookup } from '@parcelwren/rules/labelSearch';
-import { z } from 'zod';
+import { formatCursor } from '../../http/cursors.js';
 import { findLabels } from './labelViews.js';
 import { findRowsByTrackingNumber, searchLabelRows } from './searchQueries.js';
-
-const CURSOR_FORMAT = /^\d{1,14}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
-
-function formatCursor({ created_at, id }) {
-  return `${created_at.getTime()}_${id}`;
-}
-
-function parseCursor(text) {
-  if (text === '') return null;
-  const [timestampMs, id] = text.split('_');
-  return { createdAt: new Date(Number(timestampMs)), id };
-}
-
-export const cursorSchema = z
-  .string()
-  .refine((text) => text === '' || CURSOR_FORMAT.test(text), 'Reload the list and try again.')
-  .transform(parseCursor);
 
 async function lookUpLabels(context, user, search) {
   const rows = await findRowsByTrackingNumber(context.pool, {
@@ -41,10 +24,11 @@ async function listLabelPage(context, user, { q: search, tag, archived, status, 
     limit: limit + 1,
   });
   const labelIds = rows.slice(0, limit).map((row) => row.id);
+  const lastRow = rows[limit - 1];
   return {
     labels: await findLabels(context, labelIds),
     not_found: [],
-    next_cursor: rows.length > limit ? formatCursor(rows[limit - 1]) : null,
+    next_cursor: rows.length > limit ? formatCursor(lastRow.created_at, lastRow.id) : null,
   };
 }
 

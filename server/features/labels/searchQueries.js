@@ -16,7 +16,7 @@ function buildContainsPattern(substring) {
 /** Parameters $1 to $7 of every search statement. */
 function buildValues({ userId, archived, status, cursor, substrings, limit }) {
   const patterns = substrings.map(buildContainsPattern);
-  return [userId, archived, status, cursor?.createdAt, cursor?.id, patterns, limit];
+  return [userId, archived, status, cursor?.sortTime, cursor?.id, patterns, limit];
 }
 
 /** Reads the covering index in order until the page is full. */
@@ -59,7 +59,7 @@ function searchNgramIndex(database, filter) {
  *
  * @param {object} filter `userId`, `archived`, `limit`, an optional `status`, and:
  * @param {string[]} filter.substrings Each must occur in `search_text`.
- * @param {{createdAt: Date, id: string}} [filter.cursor] The last row of the previous page.
+ * @param {{sortTime: Date, id: string}} [filter.cursor] The last row of the previous page.
  */
 export async function searchLabelRows(database, filter) {
   const hasNgram = filter.substrings.some((substring) => NGRAM_PATTERN.test(substring));

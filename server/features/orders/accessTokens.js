@@ -1,11 +1,10 @@
 import { GatewayError } from '../../gateways/errors.js';
+import { computeRenewalTimeMs } from '../../gateways/tokenCache.js';
 import { expireConnection, findActiveConnection, replaceTokens } from './connectionQueries.js';
 import { decryptJson, encryptJson } from './encryption.js';
 
-const RENEWAL_MARGIN_SECONDS = 300;
-
 export function encryptTokens({ settings, clock }, { token, expiresInSeconds, refreshToken }) {
-  const renewAtMs = clock.now().getTime() + (expiresInSeconds - RENEWAL_MARGIN_SECONDS) * 1000;
+  const renewAtMs = computeRenewalTimeMs(clock.now(), expiresInSeconds);
   return encryptJson(settings, { token, renewAtMs, refreshToken });
 }
 

@@ -1,5 +1,5 @@
 import { requiresCustoms } from '@parcelwren/rules/customs';
-import { computeBatchPrices, getPlan, PLANS } from '@parcelwren/rules/plans';
+import { getPlan, PLANS } from '@parcelwren/rules/plans';
 import { shipmentSchema } from '@parcelwren/rules/shipment';
 import sumBy from 'lodash/sumBy.js';
 import pMap from 'p-map';
@@ -7,10 +7,9 @@ import { GatewayError } from '../../gateways/errors.js';
 import { ApiError, convertToApiError } from '../../http/errors.js';
 import { parseInput } from '../../http/validation.js';
 import { findAddress } from '../addresses/addressQueries.js';
-import { getDiscountTerms } from '../plans/discounts.js';
+import { computeUserPrices } from '../plans/discounts.js';
 import { quoteShipment } from '../shipments/quotes.js';
-import { findRates, insertRates } from '../shipments/rateQueries.js';
-import { generateRateId, presentRate } from '../shipments/rates.js';
+import { repriceRates } from '../shipments/repricing.js';
 import { countPurchasedShipments } from './orderQueries.js';
 import { getOrders } from './orders.js';
 
@@ -91,28 +90,12 @@ async function quoteRow(context, user, { from, order, choice }) {
   }
 }
 
-/**
- * Each rate was priced as if bought alone. Bought together they share the monthly discount cap, so
- * a rate whose price differs is replaced by a copy at the price that the purchase will check.
- */
-async function applyBatchPrices({ pool, clock, settings }, user, rows) {
+/** Each rate was priced as if bought alone. Bought together they share the monthly discount cap. */
+async function applyBatchPrices(context, user, rows) {
   const rates = rows.flatMap((row) => row.rate ?? []);
-  const terms = await getDiscountTerms(pool, { settings, user, now: clock.now() });
-  const prices = computeBatchPrices(rates, terms);
-  const pricesByRateId = new Map(rates.map((rate, index) => [rate.id, prices[index]]));
-  const rateIds = rates
-    .filter((rate) => rate.amount_cents !== pricesByRateId.get(rate.id))
-    .map((rate) => rate.id);
-  const copies = (await findRates(pool, { userId: user.id, rateIds })).map((rate) => ({
-    ...rate,
-    id: generateRateId(),
-    amount_cents: pricesByRateId.get(rate.id),
-  }));
-  await insertRates(pool, copies);
-  return rows.map((row) => {
-    const copy = copies.find((rate) => rate.shipment_id === row.rate?.shipment_id);
-    return copy ? { ...row, rate: presentRate(copy) } : row;
-  });
+  const prices = await computeUserPrices(context.pool, context, { user, rates });
+  const batchRates = await repriceRates(context.pool, { userId: user.id, rates, prices });
+  return rows.map((row) => ({ ...row, rate: row.rate && batchRates[rates.indexOf(row.rate)] }));
 }
 
 /**

@@ -1,4 +1,5 @@
 import { addressSchema } from '@parcelwren/rules/address';
+import { isInvalidDataError } from '../../db/errors.js';
 import { runTransaction } from '../../db/queries.js';
 import { insertAddress } from '../addresses/addressQueries.js';
 import { callWithAccessToken } from './accessTokens.js';
@@ -48,11 +49,6 @@ async function reconcileTrackingNumbers(context, store, order) {
       trackingNumbers: staleNumbers,
     });
   }
-}
-
-// SQLSTATE classes 22 and 23: a value that its column or a constraint does not accept.
-function isInvalidDataError(error) {
-  return /^2[23]/.test(error.code);
 }
 
 /**

@@ -2,7 +2,7 @@ import { buildCustomsDescription } from '@parcelwren/rules/orders';
 import { PLANS } from '@parcelwren/rules/plans';
 import { foldText } from '@parcelwren/rules/text';
 import omit from 'lodash/omit.js';
-import { z } from 'zod';
+import { formatCursor } from '../../http/cursors.js';
 import { NotFoundError } from '../../http/errors.js';
 import {
   countAwaitingOrders,
@@ -14,16 +14,6 @@ import { findRememberedPackages } from './rememberedPackages.js';
 
 // One page fills the largest batch.
 const PAGE_SIZE = PLANS.plus.maxBatchSize;
-
-export const cursorSchema = z
-  .string()
-  .transform((cursor) => cursor.split('_'))
-  .pipe(z.tuple([z.string().regex(/^\d{1,14}$/), z.guid()]))
-  .transform(([timeMs, id]) => ({ sortTime: new Date(Number(timeMs)), id }));
-
-function encodeCursor({ sort_time, id }) {
-  return `${sort_time.getTime()}_${id}`;
-}
 
 /** eBay sends no HS code, weight or origin; they come from the item's last customs form, if any. */
 function buildCustomsItem({ title, quantity, value_cents }, customsHistory) {
@@ -62,6 +52,7 @@ export async function listOrders({ pool }, user, { status, cursor } = {}) {
     countAwaitingOrders(pool, user.id),
   ]);
   const pageRows = rows.slice(0, PAGE_SIZE);
+  const lastRow = pageRows.at(-1);
   return {
     orders: await presentOrders(
       pool,
@@ -69,7 +60,7 @@ export async function listOrders({ pool }, user, { status, cursor } = {}) {
       pageRows.map((row) => omit(row, 'sort_time')),
     ),
     awaiting_count: awaitingCount,
-    next_cursor: rows.length > PAGE_SIZE ? encodeCursor(pageRows.at(-1)) : null,
+    next_cursor: rows.length > PAGE_SIZE ? formatCursor(lastRow.sort_time, lastRow.id) : null,
   };
 }
 

@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
 import sumBy from 'lodash/sumBy.js';
+import { computeSha256 } from '../../hashing.js';
 import {
   listHazardousPackages,
   listRememberedPackages,
@@ -15,7 +15,7 @@ function describeContents(items) {
   const listingIds = Object.keys(itemsByListing).sort();
   return {
     listingIds,
-    listingsHash: createHash('sha256').update(JSON.stringify(listingIds)).digest('base64'),
+    listingsHash: computeSha256(JSON.stringify(listingIds), 'base64'),
     quantities: listingIds.map((listingId) => sumBy(itemsByListing[listingId], 'quantity')),
   };
 }

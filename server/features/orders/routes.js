@@ -1,9 +1,10 @@
 import { batchQuoteSchema, ORDER_STATUSES } from '@parcelwren/rules/orders';
 import { z } from 'zod';
+import { cursorSchema } from '../../http/cursors.js';
 import { idParamsSchema } from '../../http/validation.js';
 import { quoteBatch } from './batchQuotes.js';
 import { listStores } from './connectionQueries.js';
-import { cursorSchema, getOrders, listOrders } from './orders.js';
+import { getOrders, listOrders } from './orders.js';
 import { syncUserStores } from './sync.js';
 
 export const orderRoutes = [

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { NOTICE_SIGNATURE_HEADER } from '../../gateways/ebay/deletionNotices.js';
 import { renderPage } from '../../http/pages.js';
 import { idParamsSchema } from '../../http/validation.js';
 import { listStores } from './connectionQueries.js';
@@ -82,7 +83,7 @@ export const storeRoutes = [
     access: 'webhook',
     handle: (context, { request }) =>
       receiveDeletionNotice(context, {
-        signatureHeader: request.get('X-EBAY-SIGNATURE'),
+        signatureHeader: request.get(NOTICE_SIGNATURE_HEADER),
         rawBody: request.rawBody,
         body: request.body,
         ipAddress: String(request.ip),

@@ -1,4 +1,4 @@
-import { computeSubscriberPrice, getPlan } from '@parcelwren/rules/plans';
+import { computeBatchPrices, computeSubscriberPrice, getPlan } from '@parcelwren/rules/plans';
 import { DateTime } from 'luxon';
 import { sumDiscountCents } from '../purchases/spendingQueries.js';
 
@@ -24,6 +24,12 @@ export async function getDiscountTerms(database, { settings, user, now }) {
     basisPoints: settings.PLUS_DISCOUNT_BASIS_POINTS,
     remainingCapCents: Math.max(0, settings.PLUS_MONTHLY_CAP_CENTS - usedCents),
   };
+}
+
+/** The user's current prices for `rates` that are bought together. */
+export async function computeUserPrices(database, { settings, clock }, { user, rates }) {
+  const terms = await getDiscountTerms(database, { settings, user, now: clock.now() });
+  return computeBatchPrices(rates, terms);
 }
 
 /** The API's `discount`: the terms on offer, and this user's use of the cap. */

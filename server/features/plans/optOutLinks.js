@@ -1,10 +1,11 @@
-import { createHash, createHmac, timingSafeEqual } from 'node:crypto';
+import { createHmac, timingSafeEqual } from 'node:crypto';
+import { computeSha256 } from '../../hashing.js';
 
 export const OPT_OUT_PATH = '/notices/opt-out';
 
 /** Links and the opt-out table hold this hash, never the address. */
 export function hashEmail(email) {
-  return createHash('sha256').update(email.toLowerCase()).digest('base64url');
+  return computeSha256(email.toLowerCase(), 'base64url');
 }
 
 function signEmailHash(settings, emailHash) {

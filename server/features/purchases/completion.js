@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { runTransaction } from '../../db/queries.js';
 import { findPurchase, interruptPurchase, UNPAID_STATES } from './purchaseQueries.js';
+import { RESPONSE_TIMEOUT_MS, waitForTask } from './responseTimeout.js';
 import { advancePurchase, isFinished } from './routine.js';
 import { buildVoidingTransition } from './steps/voiding.js';
-import { RESPONSE_TIMEOUT_MS, waitForTask } from './timing.js';
 
 const POLL_INTERVAL_MS = 150;
 

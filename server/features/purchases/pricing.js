@@ -1,17 +1,10 @@
-import { computeBatchPrices } from '@parcelwren/rules/plans';
 import pMap from 'p-map';
 import { ApiError } from '../../http/errors.js';
-import { getDiscountTerms } from '../plans/discounts.js';
+import { computeUserPrices } from '../plans/discounts.js';
 import { requoteShipment } from '../shipments/quotes.js';
-import { findRates, insertRates } from '../shipments/rateQueries.js';
-import { generateRateId, presentRate } from '../shipments/rates.js';
+import { repriceRates } from '../shipments/repricing.js';
 
 const CONCURRENT_QUOTE_COUNT = 8;
-
-async function computePrices(database, { settings, clock }, { user, rates }) {
-  const terms = await getDiscountTerms(database, { settings, user, now: clock.now() });
-  return computeBatchPrices(rates, terms);
-}
 
 /**
  * Returns the selections whose rate has expired, or is no longer this user's price because the plan
@@ -21,19 +14,11 @@ async function computePrices(database, { settings, clock }, { user, rates }) {
  */
 export async function listStaleSelections(context, transaction, { user, selections }) {
   const rates = selections.map(({ rate }) => rate);
-  const prices = await computePrices(transaction, context, { user, rates });
+  const prices = await computeUserPrices(transaction, context, { user, rates });
   return selections.filter(
     ({ rate }, index) =>
       rate.expires_at <= context.clock.now() || rate.amount_cents !== prices[index],
   );
-}
-
-/** A rate id always stands for one price, so another price is another row. */
-async function copyRate(pool, { user, rateId, amountCents }) {
-  const [rate] = await findRates(pool, { userId: user.id, rateIds: [rateId] });
-  const copy = { ...rate, id: generateRateId(), amount_cents: amountCents };
-  await insertRates(pool, [copy]);
-  return presentRate(copy);
 }
 
 /**
@@ -50,12 +35,12 @@ async function requoteSelections(context, { user, selections, staleSelections })
   const findReplacement = ({ shipment_id, service }) =>
     newRates.find((rate) => rate.shipment_id === shipment_id && rate.service === service);
   const chosenRates = selections.map(({ rate }) => findReplacement(rate) ?? rate);
-  const prices = await computePrices(context.pool, context, { user, rates: chosenRates });
+  const prices = await computeUserPrices(context.pool, context, { user, rates: chosenRates });
 
-  return pMap(newRates, (rate) => {
-    const amountCents = prices[chosenRates.indexOf(rate)] ?? rate.amount_cents;
-    if (amountCents === rate.amount_cents) return rate;
-    return copyRate(context.pool, { user, rateId: rate.id, amountCents });
+  return repriceRates(context.pool, {
+    userId: user.id,
+    rates: newRates,
+    prices: newRates.map((rate) => prices[chosenRates.indexOf(rate)] ?? rate.amount_cents),
   });
 }
 

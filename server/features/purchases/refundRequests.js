@@ -1,12 +1,13 @@
 import { getRefundDeadline } from '@parcelwren/rules/labelStatus';
 import { addDays } from '@parcelwren/rules/time';
 import { runTransaction } from '../../db/queries.js';
-import { ApiError, NotFoundError } from '../../http/errors.js';
-import { lockLabel, setLabelStatus } from '../labels/labelQueries.js';
+import { ApiError } from '../../http/errors.js';
+import { setLabelStatus } from '../labels/labelQueries.js';
 import { findLabels } from '../labels/labelViews.js';
+import { lockOwnLabel } from '../labels/labels.js';
 import { findRefundByLabel, insertLabelRefund } from './refundQueries.js';
 import { advanceRefund } from './refundRoutine.js';
-import { waitForTask } from './timing.js';
+import { waitForTask } from './responseTimeout.js';
 
 function createRefusal(message) {
   return new ApiError(409, 'not_refundable', message);
@@ -26,8 +27,7 @@ function assertRefundable({ clock, settings }, label) {
 
 /** Returns the new refund, or the one that an earlier request opened. */
 async function openRefund(context, transaction, { user, labelId }) {
-  const label = await lockLabel(transaction, labelId);
-  if (label?.user_id !== user.id) throw new NotFoundError('We couldn’t find that label.');
+  const label = await lockOwnLabel(transaction, user, labelId);
   const earlierRefund = await findRefundByLabel(transaction, labelId);
   if (earlierRefund?.state === 'denied') {
     throw createRefusal('The refund for this label was denied.');

@@ -1,3 +1,4 @@
+import { addSeconds } from '@parcelwren/rules/time';
 import pMap from 'p-map';
 import { enqueueJob } from '../../db/jobs.js';
 import { runTransaction } from '../../db/queries.js';
@@ -15,7 +16,6 @@ import { checkPayment, createPayment } from './steps/authorization.js';
 import { buyLabels } from './steps/buying.js';
 import { capturePayment, voidPayment } from './steps/settlement.js';
 import { cancelStrayLabels } from './strayLabels.js';
-import { addSeconds } from './timing.js';
 
 // The lease is short, so that another server soon takes over from a killed one, and is renewed
 // for as long as a call takes.

@@ -1,9 +1,9 @@
 import { addDays } from '@parcelwren/rules/time';
 import pick from 'lodash/pick.js';
 import { buildForwardingUrl } from '../../http/appLinks.js';
+import { deletePushToken } from '../accounts/userQueries.js';
 import {
   deleteNotificationsBefore,
-  deletePushToken,
   findPendingNotification,
   markNotificationProcessed,
 } from './notificationQueries.js';

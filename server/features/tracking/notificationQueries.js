@@ -34,7 +34,3 @@ export async function markNotificationProcessed(database, { notificationId, chan
 export async function deleteNotificationsBefore(database, cutoff) {
   await database.query('delete from notifications where processed_at < $1', [cutoff]);
 }
-
-export async function deletePushToken(database, pushToken) {
-  await database.query('update users set push_token = null where push_token = $1', [pushToken]);
-}

@@ -1,4 +1,4 @@
-import { addMinutes } from '@parcelwren/rules/time';
+import { addMinutes, addSeconds } from '@parcelwren/rules/time';
 import { runTransaction } from '../../db/queries.js';
 import { GatewayError } from '../../gateways/errors.js';
 import { claimDuePolls } from './pollQueries.js';
@@ -37,7 +37,7 @@ async function fetchUpdates({ pool, clock, gateways, logger }, { callId, trackin
     if (!(error instanceof GatewayError)) throw error;
     logger.warn({ err: error }, 'tracking poll failed');
     if (error.retryAfterSeconds) {
-      const retryAt = addMinutes(clock.now(), error.retryAfterSeconds / 60);
+      const retryAt = addSeconds(clock.now(), error.retryAfterSeconds);
       await setCallRetryTime(pool, { callId, retryAt });
     }
     return null;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { WEBHOOK_SIGNATURE_HEADER } from '../../gateways/usps/trackingWebhook.js';
 import { forwardingRoute } from '../../http/appLinks.js';
 import { receiveWebhook, WEBHOOK_PATH } from './webhooks.js';
 
@@ -9,7 +10,10 @@ export const trackingRoutes = [
     summary: 'Receive a signed tracking event from USPS',
     access: 'webhook',
     handle: (context, { request }) =>
-      receiveWebhook(context, { body: request.body, signature: request.get('X-HMAC') }),
+      receiveWebhook(context, {
+        body: request.body,
+        signature: request.get(WEBHOOK_SIGNATURE_HEADER),
+      }),
   },
   {
     ...forwardingRoute,

@@ -1,6 +1,9 @@
-import { createHash, createPublicKey, verify } from 'node:crypto';
+import { createPublicKey, verify } from 'node:crypto';
 import attempt from 'lodash/attempt.js';
 import { z } from 'zod';
+import { computeSha256 } from '../../hashing.js';
+
+export const NOTICE_SIGNATURE_HEADER = 'X-EBAY-SIGNATURE';
 
 // `kid` is untrusted and becomes part of a URL.
 const signatureSchema = z.object({ kid: z.guid(), signature: z.base64() });
@@ -15,11 +18,11 @@ const noticeSchema = z.object({
 export const publicKeyReplySchema = z.object({ key: z.string() }).transform(({ key }) => key);
 
 export function buildChallengeReply({ challengeCode, verificationToken, endpointUrl }) {
-  const hash = createHash('sha256').update(`${challengeCode}${verificationToken}${endpointUrl}`);
-  return { challengeResponse: hash.digest('hex') };
+  const text = `${challengeCode}${verificationToken}${endpointUrl}`;
+  return { challengeResponse: computeSha256(text, 'hex') };
 }
 
-/** Reads the X-EBAY-SIGNATURE header. Returns null when it is malformed. */
+/** Parses the value of NOTICE_SIGNATURE_HEADER. Returns null when it is malformed. */
 export function parseNoticeSignature(header = '') {
   const json = attempt(JSON.parse, Buffer.from(header, 'base64').toString());
   const { data } = signatureSchema.safeParse(json);

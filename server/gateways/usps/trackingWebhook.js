@@ -2,6 +2,8 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import { assertResponseField } from './errors.js';
 import { parseTrackingDetail } from './tracking.js';
 
+export const WEBHOOK_SIGNATURE_HEADER = 'X-HMAC';
+
 export function buildSubscriptionCall({ trackingNumber, listenerUrl }, settings) {
   return {
     method: 'post',
@@ -29,7 +31,7 @@ function isSignatureValid({ body, signature }, secret) {
 /**
  * @param {object} webhook
  * @param {unknown} webhook.body The parsed JSON body. Its `payload` is itself a JSON string.
- * @param {string} [webhook.signature] The X-HMAC header.
+ * @param {string} [webhook.signature] The value of WEBHOOK_SIGNATURE_HEADER.
  * @returns {object | null} Null when the signature is invalid or no secret is configured.
  */
 export function parseTrackingWebhook(webhook, settings) {

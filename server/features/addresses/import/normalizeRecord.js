@@ -1,3 +1,4 @@
+import { MAX_LINE_LENGTH } from '@parcelwren/rules/address';
 import { findPrintError, normalizeWhitespace } from '@parcelwren/rules/text';
 import { findUsRegion, normalizeZipCode } from '@parcelwren/rules/usRegions';
 import uniqBy from 'lodash/uniqBy.js';
@@ -17,8 +18,6 @@ import {
 import { formatUnit, getUnitKey } from '../suggestions/units.js';
 import { getCanonicalSpelling, splitWords } from '../suggestions/vocabulary.js';
 
-// The longest address line that fits a USPS label.
-const MAX_LINE_LENGTH = 50;
 const MAX_ZIP_CODE_RADIUS_KM = 1000;
 // "12.5" is in use as a house number; "1.568" and "1 568" are ambiguous.
 const HOUSE_NUMBER = /^(?!\d+ \d+$)[A-Z\d][A-Z\d /-]*(\.\d)?$/;

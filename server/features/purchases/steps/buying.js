@@ -1,4 +1,4 @@
-import { addMinutes } from '@parcelwren/rules/time';
+import { addMinutes, addSeconds } from '@parcelwren/rules/time';
 import keyBy from 'lodash/keyBy.js';
 import max from 'lodash/max.js';
 import pMap from 'p-map';
@@ -18,7 +18,6 @@ import {
   storeBoughtLabel,
 } from '../itemQueries.js';
 import { recordStrayLabel } from '../strayLabelQueries.js';
-import { addSeconds } from '../timing.js';
 import { buildVoidingTransition } from './voiding.js';
 
 const CARRIER_DEADLINE_MINUTES = 10;

@@ -3,10 +3,6 @@ import { setTimeout as sleep } from 'node:timers/promises';
 /** How long a request waits for work that then continues in the background. */
 export const RESPONSE_TIMEOUT_MS = 15_000;
 
-export function addSeconds(instant, seconds) {
-  return new Date(instant.getTime() + seconds * 1000);
-}
-
 /** Waits until `task` settles or `timeoutMs` passes. Shutdown waits for the task in either case. */
 export async function waitForTask({ tasks }, task, timeoutMs = RESPONSE_TIMEOUT_MS) {
   const timer = new AbortController();
