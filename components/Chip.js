@@ -5,7 +5,7 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-/** A pill. Given `selected`, it is a toggle that shows a tick when on. */
+/** A pill. Given `selected`, it is a toggle that shows a checkmark when on. */
 export default function Chip({ label, icon, selected, ...props }) {
   const { colors } = useTheme();
   const contentColor = selected ? 'onAccent' : 'text';

@@ -9,11 +9,16 @@ import Touchable from './Touchable';
 export default function ChoiceTile({ icon, label, selected, onPress }) {
   const { colors } = useTheme();
   const color = selected ? 'accent' : 'text';
-  const look = selected
+  const stateStyle = selected
     ? [styles.selected, { borderColor: colors.accent, backgroundColor: colors.accentTint }]
     : { borderColor: colors.outline };
   return (
-    <Touchable role="radio" aria-checked={selected} style={[styles.tile, look]} onPress={onPress}>
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      style={[styles.tile, stateStyle]}
+      onPress={onPress}
+    >
       {icon && <Icon name={icon} size={22} color={color} />}
       <AppText variant="strong" color={color} align="center">
         {label}

@@ -4,7 +4,7 @@ import Button from './Button';
 import ErrorNotice from './ErrorNotice';
 import Sheet from './Sheet';
 
-/** Asks before something that cannot be undone. */
+/** Requests confirmation of an irreversible action. */
 export default function ConfirmSheet({
   message,
   confirmLabel,

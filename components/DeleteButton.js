@@ -7,7 +7,7 @@ import IconButton from './IconButton';
 /** A trash button that asks before it calls `onDelete`, which may return a promise. */
 export default function DeleteButton({ label, title, message, confirmLabel, onDelete }) {
   const { t } = useTranslation();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isBlocked, setIsAsking] = useState(false);
   const deletion = useMutation({
     mutationFn: async () => onDelete(),
     onSuccess: () => setIsAsking(false),
@@ -21,7 +21,7 @@ export default function DeleteButton({ label, title, message, confirmLabel, onDe
         onPress={() => setIsAsking(true)}
       />
       <ConfirmSheet
-        visible={isAsking}
+        visible={isBlocked}
         title={title}
         message={message}
         confirmLabel={confirmLabel ?? t('delete')}

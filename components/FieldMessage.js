@@ -11,17 +11,17 @@ export default function FieldMessage({ error, warning, hint }) {
   useAnnouncement(error && text);
   if (!text) return null;
 
-  let look = { color: 'secondaryText' };
-  if (warning) look = { color: 'warning', icon: 'help-circle' };
-  if (error) look = { color: 'danger', icon: 'alert-circle' };
+  let variant = { color: 'secondaryText' };
+  if (warning) variant = { color: 'warning', icon: 'help-circle' };
+  if (error) variant = { color: 'danger', icon: 'alert-circle' };
   return (
     <View role={error ? 'alert' : undefined} aria-live="polite" style={styles.row}>
-      {look.icon && (
+      {variant.icon && (
         <View style={styles.icon}>
-          <Icon name={look.icon} size={14} color={look.color} />
+          <Icon name={variant.icon} size={14} color={variant.color} />
         </View>
       )}
-      <AppText variant="caption" color={look.color}>
+      <AppText variant="caption" color={variant.color}>
         {text}
       </AppText>
     </View>

@@ -5,7 +5,7 @@ import Icon from './Icon';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
 
-/** A tile-led row. With `onPress` it ends in a chevron, unless `trailing` replaces that. */
+/** A row with a leading IconTile. With `onPress` it ends in a chevron, unless `trailing` replaces that. */
 export default function ListRow({
   icon,
   initials,

@@ -7,7 +7,7 @@ import { useTheme } from '../contexts/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
-/** A tab's header has a large title on the ground. An inner screen's has a back arrow on a bar. */
+/** A tab's header has a large title on the background. An inner screen's has a back arrow on a bar. */
 export default function ScreenHeader({ title, isTab, hideBack, actions }) {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -56,7 +56,7 @@ export default function Sheet({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          style={[styles.fill, { backgroundColor: colors.veil }]}
+          style={[styles.fill, { backgroundColor: colors.scrim }]}
           onPress={onClose}
         />
       }

@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../constants/layout';
 
-/** The base of everything tappable: a role, a thumb-sized target, and pressed and disabled looks. */
+/** The base of everything tappable: a role, a minimum touch size, and pressed and disabled styles. */
 export default function Touchable({ role = 'button', disabled = false, style, ...props }) {
   return (
     <Pressable

@@ -24,9 +24,9 @@ export const LIGHT_COLORS = {
   gradientStart: '#4658E0',
   gradientEnd: '#2B3799',
   onGradient: '#FFFFFF',
-  // The same in both themes: label paper, and the veil behind sheets and over the camera.
+  // The same in both themes: label paper, and the scrim behind sheets and over the camera.
   paper: '#FFFFFF',
-  veil: '#000000',
+  scrim: '#000000',
   walletButton: '#000000',
   onWalletButton: '#FFFFFF',
 };

@@ -10,7 +10,7 @@ export const ACCOUNT_QUERY_KEY = ['account'];
 
 const SessionContext = createContext(null);
 
-/** Loads what the device has stored for the user. `erase` removes all of it. */
+/** Loads what the device has stored for the user. `deleteData` removes all of it. */
 async function openUserData(userId, { pdfCache }) {
   const storage = createUserStorage(userId);
   const queryClient = createQueryClient();
@@ -18,11 +18,11 @@ async function openUserData(userId, { pdfCache }) {
     persistQueries(queryClient, storage),
     loadUserStores(storage),
   ]);
-  async function erase() {
+  async function deleteData() {
     stopPersisting();
     await Promise.all([storage.clear(), pdfCache.clear(userId)]);
   }
-  return { status: 'signedIn', userId, storage, queryClient, erase };
+  return { status: 'signedIn', userId, storage, queryClient, deleteData };
 }
 
 function createEmptySession(status) {
@@ -51,7 +51,7 @@ export function SessionProvider({ children }) {
     services.api.setToken(null);
     setSession(createEmptySession('signedOut'));
     await services.sessionStorage.clear();
-    await userData?.erase();
+    await userData?.deleteData();
   }, [services]);
 
   const startSession = useCallback(

@@ -114,8 +114,8 @@ export function useStoreActions({ onSubscribed }) {
   };
 
   return {
-    buy: (productId) => mutation.mutate({ action: 'buy', productId }, callbacks),
-    restore: () => mutation.mutate({ action: 'restore' }, callbacks),
+    buyProduct: (productId) => mutation.mutate({ action: 'buy', productId }, callbacks),
+    restorePurchases: () => mutation.mutate({ action: 'restore' }, callbacks),
     pendingAction: mutation.isPending ? mutation.variables.action : null,
     outcome: mutation.data,
     error: mutation.error,

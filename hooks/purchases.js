@@ -36,7 +36,7 @@ function isSettled(data) {
   return data !== undefined && data.purchase?.status !== 'pending';
 }
 
-/** Drives a purchase attempt until it has a result, through any number of lost replies. */
+/** Retries a purchase attempt until it has a result, through any number of lost replies. */
 export function usePurchaseResult(attempt) {
   const { api } = useServices();
   const queryClient = useQueryClient();

@@ -7,7 +7,7 @@ import { useUser } from './account';
 import { useTypeaheadQuery } from './useTypeaheadQuery';
 
 /**
- * Quotes the draft. Prices never change under the user's finger: only another draft, plan or
+ * Quotes the draft. Prices are never refetched automatically: only another draft, plan or
  * `replaceRates` call changes them. `incompleteStep` is set when the draft cannot be quoted yet.
  */
 export function useQuote(draft) {

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useServices } from '../contexts/services';
 
-function needsDecision({ outcome, corrected_address }) {
+function requiresReview({ outcome, corrected_address }) {
   return Boolean(corrected_address) || !['deliverable', 'unchecked'].includes(outcome);
 }
 
 /** Runs the carrier's address check and asks the user about its findings in AddressReviewSheet. */
 export function useAddressReview() {
   const { api } = useServices();
-  const [question, setQuestion] = useState(null);
+  const [prompt, setPrompt] = useState(null);
   const [isOpen, setIsOpen] = useState(false);
 
   /**
@@ -18,18 +18,18 @@ export function useAddressReview() {
    */
   async function reviewAddress(address, role) {
     const check = await api.checkAddress(address).catch((error) => ({ outcome: 'failed', error }));
-    if (!needsDecision(check)) return address;
+    if (!requiresReview(check)) return address;
     const chosenAddress = await new Promise((resolve) => {
-      setQuestion({ role, address, check, answer: resolve });
+      setPrompt({ role, address, check, chooseAddress: resolve });
       setIsOpen(true);
     });
     // iOS cannot present the next sheet until this one is gone.
     await new Promise((resolve) => {
-      setQuestion((current) => ({ ...current, onHidden: resolve }));
+      setPrompt((current) => ({ ...current, onHidden: resolve }));
       setIsOpen(false);
     });
     return chosenAddress;
   }
 
-  return { reviewAddress, question, isOpen };
+  return { reviewAddress, prompt, isOpen };
 }

@@ -41,7 +41,7 @@ export function useCheckout({
   const methodId = chosenMethodId ?? savedCards[0]?.id ?? 'newCard';
   const savedCard = savedCards.find(({ id }) => id === methodId);
 
-  async function pay(values) {
+  async function submitCheckout(values) {
     setRepricing(null);
     const method = { ...values, type: savedCard ? 'savedCard' : methodId, cardId: savedCard?.id };
     const request = { rate_ids: rateIds, label_format: labelFormat };
@@ -65,7 +65,7 @@ export function useCheckout({
       holderName: user.default_from_address?.name ?? '',
       save: true,
     },
-    onSubmit: pay,
+    onSubmit: submitCheckout,
   });
 
   return {

@@ -3,15 +3,15 @@ import isEqual from 'lodash/isEqual';
 import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-/** Holds back the back button and gesture while `form` has unsaved changes, so a sheet can ask. */
+/** Blocks back navigation while `form` has unsaved changes, until the user confirms or cancels. */
 export function useDiscardGuard(form) {
   const navigation = useNavigation();
-  const isLeavingAllowed = useRef(false);
+  const isNavigationAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState(null);
   const values = useWatch({ control: form.control });
 
   usePreventRemove(!isEqual(values, form.formState.defaultValues), ({ data }) => {
-    if (isLeavingAllowed.current) {
+    if (isNavigationAllowed.current) {
       navigation.dispatch(data.action);
     } else {
       setBlockedAction(data.action);
@@ -19,11 +19,11 @@ export function useDiscardGuard(form) {
   });
 
   return {
-    isAsking: blockedAction !== null,
-    stay: () => setBlockedAction(null),
-    leave: () => navigation.dispatch(blockedAction),
-    allowLeaving() {
-      isLeavingAllowed.current = true;
+    isBlocked: blockedAction !== null,
+    cancelDiscard: () => setBlockedAction(null),
+    confirmDiscard: () => navigation.dispatch(blockedAction),
+    allowNavigation() {
+      isNavigationAllowed.current = true;
     },
   };
 }

@@ -34,16 +34,16 @@ export function usePasteAddress({ address, getAddress, setFields }) {
   const { previousAddress, pastedAddress, uncertainFields = [] } = paste.data ?? {};
 
   return {
-    start: () => paste.mutate(),
-    confirm: paste.reset,
-    undo() {
+    startPaste: () => paste.mutate(),
+    confirmPaste: paste.reset,
+    undoPaste() {
       setFields(previousAddress);
       paste.reset();
     },
     isPending: paste.isPending,
     error: paste.error,
     awaitsConfirmation: paste.isSuccess,
-    // Editing a field settles it.
+    // An edited field is no longer uncertain.
     uncertainFields: uncertainFields.filter((field) => address[field] === pastedAddress[field]),
   };
 }

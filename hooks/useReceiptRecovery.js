@@ -4,9 +4,9 @@ import { useUser } from './account';
 import { useSendReceipt } from './plan';
 
 /**
- * Sends the store's current purchase to the server at each launch, in case the server never heard
- * of it. For a free user it repeats on foregrounding and reconnecting, which also finds a pending
- * purchase that has been approved. A failure is silent; Restore purchases shows it.
+ * Sends the store's current purchase to the server at each launch, in case the server has no
+ * record of it. For a free user it repeats on foregrounding and reconnecting, which also finds a
+ * pending purchase that has been approved. A failure is silent; Restore purchases shows it.
  */
 export function useReceiptRecovery() {
   const { billing } = useServices();

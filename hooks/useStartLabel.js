@@ -13,19 +13,19 @@ function findOrderDraft({ orderId, prefilledRecipient }) {
   return find(useDraftsStore.getState().drafts, { isEdited: true, orderId, prefilledRecipient });
 }
 
-/** The ways into the label flow. */
+/** The entry points of the label flow. */
 export function useStartLabel() {
   const navigation = useNavigation();
   const returnAddress = useUser().default_from_address;
 
-  /** Stacks every step up to `lastStep`, so that Back walks through them. */
+  /** Stacks every step up to `lastStep`, so that Back returns to each of them. */
   function openSteps(draft, lastStep, { replace = false } = {}) {
     openDraft(draft);
     const stack = navigation.getParent() ?? navigation;
     const { routes } = stack.getState();
     const steps = listSteps(draft);
     const newRoutes = [
-      // Every step edits the current draft, so those of an earlier one must go.
+      // Every step edits the current draft, so the routes of an earlier draft are removed.
       ...(replace ? routes.slice(0, -1) : routes).filter(({ name }) => !STEPS.includes(name)),
       ...steps.slice(0, steps.indexOf(lastStep) + 1).map((name) => ({ name })),
     ];

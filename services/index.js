@@ -12,7 +12,7 @@ import { sessionStorage } from './sessionStorage';
 import { getApiUrl, getAppUrl } from './urls';
 import { createWallet } from './wallet';
 
-/** The app's edges. An entry point hands them to AppShell. */
+/** The app's network and platform services. An entry point passes them to AppShell. */
 export function createServices() {
   const apiUrl = getApiUrl();
   const appUrl = getAppUrl();

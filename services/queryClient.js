@@ -11,7 +11,7 @@ export const PERSISTED = { meta: { persisted: true }, gcTime: Infinity };
 export function createQueryClient() {
   return new QueryClient({
     defaultOptions: {
-      // Screens offer their own retry, and a change made offline fails instead of waiting unseen.
+      // Screens offer their own retry, and a change made offline fails instead of being queued.
       queries: { retry: false, staleTime: 30_000 },
       mutations: { networkMode: 'always', gcTime: 0 },
     },

@@ -11,7 +11,7 @@ export default function DeleteAccountScreen() {
   const { t } = useTranslation('account', { keyPrefix: 'deletion' });
   const { email } = useUser();
   const deleteAccount = useDeleteAccount();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isBlocked, setIsAsking] = useState(false);
 
   return (
     <Screen
@@ -39,7 +39,7 @@ export default function DeleteAccountScreen() {
         />
       </Card>
       <ConfirmSheet
-        visible={isAsking}
+        visible={isBlocked}
         title={t('confirmTitle', { email })}
         message={t('confirmMessage')}
         confirmLabel={t('confirm')}

@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-/** Stands in for a screen whose subject no longer exists. */
+/** Replaces a screen whose draft, purchase attempt or label PDF no longer exists. */
 export default function RedirectHome() {
   const navigation = useNavigation();
   useFocusEffect(useCallback(() => navigation.popTo('Home'), [navigation]));

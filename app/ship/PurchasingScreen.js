@@ -57,13 +57,13 @@ function PurchaseStatus({ attempt, navigation }) {
     removeDraft(attempt.draftId);
   }, [isSettled, hasSucceeded, purchase, attempt, navigation]);
 
-  function leaveToLabels() {
+  function openMyLabels() {
     setPurchaseAttempt(null);
     navigation.popTo('Home', { screen: 'LabelsTab' });
   }
 
   if (!isSettled || hasSucceeded)
-    return <PurchaseProgress attempt={attempt} onLeave={leaveToLabels} />;
+    return <PurchaseProgress attempt={attempt} onLeave={openMyLabels} />;
   return (
     <EmptyState
       icon="x-circle"

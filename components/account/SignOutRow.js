@@ -7,7 +7,7 @@ import ListRow from '../ListRow';
 export default function SignOutRow() {
   const { t } = useTranslation('account', { keyPrefix: 'signOut' });
   const signOut = useSignOut();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isBlocked, setIsAsking] = useState(false);
   return (
     <>
       <ListRow
@@ -18,7 +18,7 @@ export default function SignOutRow() {
         onPress={() => setIsAsking(true)}
       />
       <ConfirmSheet
-        visible={isAsking}
+        visible={isBlocked}
         title={t('confirmTitle')}
         message={t('message')}
         confirmLabel={t('title')}

@@ -36,7 +36,7 @@ export default function AddressEditor({ title, renderActions, address, isSender 
   }
 
   function closeEditor() {
-    guard.allowLeaving();
+    guard.allowNavigation();
     if (navigation.isFocused()) navigation.goBack();
   }
 
@@ -55,12 +55,12 @@ export default function AddressEditor({ title, renderActions, address, isSender 
       </InputLock>
       <AddressReviewSheet review={review} />
       <ConfirmSheet
-        visible={guard.isAsking}
+        visible={guard.isBlocked}
         title={t('discard.title')}
         message={t('discard.message')}
         confirmLabel={t('discard.confirm')}
-        onConfirm={guard.leave}
-        onClose={guard.stay}
+        onConfirm={guard.confirmDiscard}
+        onClose={guard.cancelDiscard}
       />
     </Screen>
   );

@@ -68,11 +68,11 @@ export default function AddressFields({
 
   function pasteAddress() {
     choice.closeSuggestions();
-    paste.start();
+    paste.startPaste();
   }
 
   function pickRecipient(recipient) {
-    paste.confirm();
+    paste.confirmPaste();
     choice.fillAndAdvance(buildAddressValues(recipient));
   }
 

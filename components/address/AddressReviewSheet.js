@@ -20,22 +20,22 @@ function Finding({ check }) {
 /** @param {{review: ReturnType<import('../../hooks/useAddressReview').useAddressReview>}} props */
 export default function AddressReviewSheet({ review }) {
   const { t } = useTranslation('address');
-  if (!review.question) return null;
-  const { role, address, check, answer, onHidden } = review.question;
+  if (!review.prompt) return null;
+  const { role, address, check, chooseAddress, onHidden } = review.prompt;
   const corrected = check.corrected_address;
   const isDeliverable = check.outcome === 'deliverable';
 
   const footer = (
     <>
-      {!isDeliverable && <Button label={t('review.edit')} onPress={() => answer(null)} />}
+      {!isDeliverable && <Button label={t('review.edit')} onPress={() => chooseAddress(null)} />}
       {corrected && (
         <Button
           variant={isDeliverable ? 'primary' : 'secondary'}
           label={t('review.accept')}
-          onPress={() => answer(corrected)}
+          onPress={() => chooseAddress(corrected)}
         />
       )}
-      <Button variant="secondary" label={t('review.keep')} onPress={() => answer(address)} />
+      <Button variant="secondary" label={t('review.keep')} onPress={() => chooseAddress(address)} />
     </>
   );
   return (
@@ -43,7 +43,7 @@ export default function AddressReviewSheet({ review }) {
       visible={review.isOpen}
       title={t('review.title', { context: role })}
       footer={footer}
-      onClose={() => answer(null)}
+      onClose={() => chooseAddress(null)}
       onHidden={onHidden}
     >
       <Finding check={check} />

@@ -25,14 +25,14 @@ export default function PasteNotice({ paste, address }) {
           variant="secondary"
           icon="rotate-ccw"
           label={t('paste.undo')}
-          onPress={paste.undo}
+          onPress={paste.undoPaste}
         />
         <Button
           compact
           variant="secondary"
           icon="check"
           label={t('paste.confirm')}
-          onPress={paste.confirm}
+          onPress={paste.confirmPaste}
         />
       </Columns>
     </>

@@ -50,7 +50,7 @@ export default function BarcodeScanner({ onScan }) {
     );
   }
 
-  const darkBackground = { backgroundColor: colors.veil };
+  const darkBackground = { backgroundColor: colors.scrim };
   return (
     <View style={[styles.container, darkBackground]}>
       <CameraView

@@ -29,7 +29,7 @@ export default function LabelPreview({ label }) {
               accessible
               accessibilityLabel={t(isQrCode ? 'preview.qrImage' : 'preview.labelImage')}
               source={{ uri: image.data.uri }}
-              // expo-image's own cache would outlive a refund request or sign-out.
+              // expo-image's own cache would persist after a refund request or sign-out.
               cachePolicy="none"
               contentFit="contain"
               style={styles.image}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../Button';
 import ErrorNotice from '../ErrorNotice';
 
-/** Withholds `children`, which show a total, while that total is out of date. */
+/** Hides `children`, which show a total, while that total is out of date. */
 export default function BatchQuoteFooter({ quote, children }) {
   const { t } = useTranslation('orders');
   if (quote.isFetching || quote.isPlaceholderData)

@@ -35,7 +35,7 @@ function ServiceSheet({ rows: [{ order, rates, rate }], ...sheetProps }) {
 
 /** The batch's summary and rows, with the sheets that edit them. */
 export default function BatchRows({ rows, totalCents, onRetry }) {
-  // `{field, rows, visible}`. It outlasts `visible`, so that the sheet can animate out.
+  // `{field, rows, visible}`. It stays set once `visible` is false, so that the sheet can animate out.
   const [editor, setEditor] = useState(null);
   const openEditor = (field, editedRows) => setEditor({ field, rows: editedRows, visible: true });
   const sheetProps = {

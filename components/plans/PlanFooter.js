@@ -24,7 +24,8 @@ function ManageButton({ subscription }) {
 function MainAction({ overview, offer, actions }) {
   const { t } = useTranslation();
   if (!offer.canSubscribe) return <ManageButton subscription={overview.subscription} />;
-  if (actions.hasUnsentReceipt) return <Button label={t('retry')} onPress={actions.restore} />;
+  if (actions.hasUnsentReceipt)
+    return <Button label={t('retry')} onPress={actions.restorePurchases} />;
   return <SubscribeButton offer={offer} actions={actions} />;
 }
 

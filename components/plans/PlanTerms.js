@@ -24,7 +24,7 @@ export default function PlanTerms({ overview, offer, actions }) {
           label={t('restore')}
           busy={actions.pendingAction === 'restore'}
           disabled={!isOnline || actions.pendingAction !== null}
-          onPress={actions.restore}
+          onPress={actions.restorePurchases}
         />
       )}
       <AppText variant="caption" color="secondaryText" style={styles.disclosure}>

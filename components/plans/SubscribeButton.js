@@ -24,7 +24,7 @@ export default function SubscribeButton({ offer, actions }) {
         label={t(`products.${product.period}.subscribe`, { price: product.displayPrice })}
         busy={actions.pendingAction === 'buy'}
         disabled={actions.pendingAction !== null}
-        onPress={() => actions.buy(product.id)}
+        onPress={() => actions.buyProduct(product.id)}
       />
       <AppText variant="caption" color="secondaryText" align="center" maxFontSizeMultiplier={1.4}>
         {t(`products.${product.period}.renewal`)}

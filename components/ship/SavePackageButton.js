@@ -25,7 +25,7 @@ export default function SavePackageButton({ packageForm }) {
     },
   });
 
-  function askForName(parcel) {
+  function openNameSheet(parcel) {
     form.reset({ ...parcel, name: '' });
     setSummary(formatPackage(parcel));
     setIsOpen(true);
@@ -38,7 +38,7 @@ export default function SavePackageButton({ packageForm }) {
         variant="text"
         icon="bookmark"
         label={t('package.save')}
-        onPress={() => packageForm.handleSubmit(askForName)()}
+        onPress={() => packageForm.handleSubmit(openNameSheet)()}
       />
       <Sheet
         visible={isOpen}

@@ -8,7 +8,7 @@ import ListRow from '../ListRow';
 import RowGroup from '../RowGroup';
 import SectionCard from '../SectionCard';
 
-/** The From address, folded to one row while it is complete and untouched. */
+/** The From address, collapsed to one row while it is complete and untouched. */
 export default function SenderCard({ form, sender }) {
   const { t } = useTranslation('address');
   const [isExpanded, setIsExpanded] = useState(() => !senderSchema.safeParse(sender).success);

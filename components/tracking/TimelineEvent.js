@@ -10,7 +10,7 @@ const NODE_SIZE = 36;
 // For pre-shipment and unknown events, which have no status.
 const INFORMATION_STYLE = { icon: 'info', tone: 'neutral' };
 
-/** One node on the timeline's rail. `isCurrent` marks the event that set the label's status. */
+/** One event of the timeline. `isCurrent` marks the event that set the label's status. */
 export default function TimelineEvent({ event, isCurrent, isFirst, isLast }) {
   const { colors } = useTheme();
   const { icon, tone } = STATUS_STYLES[event.status] ?? INFORMATION_STYLE;

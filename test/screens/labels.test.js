@@ -41,14 +41,14 @@ function hasCachedFiles(phone, label) {
 test('reaching the end of the list loads the next page', async () => {
   const phone = await createPhone();
   await Promise.all(Array.from({ length: 26 }, () => buyLabelThrough(phone.fakeApi)));
-  phone.launch('labels');
+  phone.launchApp('labels');
   fireEvent(await screen.findByTestId('server-labels'), 'endReached');
   await waitFor(() => expect(screen.getByTestId('server-labels').props.data).toHaveLength(26));
 });
 
 test('typed tags are saved without pressing Add', async () => {
   const { phone, label } = await createPhoneWithLabel();
-  phone.launch(`labels/${label.id}`);
+  phone.launchApp(`labels/${label.id}`);
   await pressButton('Edit tags');
   fireEvent.changeText(await screen.findByLabelText('New tag'), 'etsy, gift');
   await pressButton('Save tags');
@@ -58,7 +58,7 @@ test('typed tags are saved without pressing Add', async () => {
 test('a failed save shows the error and keeps the typed tag', async () => {
   const { phone, label } = await createPhoneWithLabel();
   phone.fakeApi.failCall('updateLabel', new AppError('timeout'));
-  phone.launch(`labels/${label.id}`);
+  phone.launchApp(`labels/${label.id}`);
   await pressButton('Edit tags');
   fireEvent.changeText(await screen.findByLabelText('New tag'), 'etsy');
   await pressButton('Save tags');
@@ -68,7 +68,7 @@ test('a failed save shows the error and keeps the typed tag', async () => {
 
 test('an archived label can be found and unarchived', async () => {
   const { phone, label } = await createPhoneWithLabel({ archived: true });
-  phone.launch('labels');
+  phone.launchApp('labels');
   fireEvent.press(await screen.findByRole('checkbox', { name: 'Archived' }));
   await pressButton(/Maya Okafor/);
   await pressButton(/Unarchive/);
@@ -81,7 +81,7 @@ test('deleting a failed label closes its screen', async () => {
     tracking_number: null,
     pdf_url: null,
   });
-  phone.launch(`labels/${label.id}`);
+  phone.launchApp(`labels/${label.id}`);
   await pressButton('Delete');
   await pressButton('Delete label');
   await waitFor(() => expect(screen.queryAllByText(/couldn’t be bought/).length).toBe(0));
@@ -92,7 +92,7 @@ test('a refund requested on another device evicts the cached PDFs', async () => 
   const { phone, label } = await createPhoneWithLabel();
   // Newer labels push this one out of the recent list, so only the prefetch can notice the refund.
   await Promise.all([1, 2, 3].map(() => buyLabelThrough(phone.fakeApi)));
-  phone.launch();
+  phone.launchApp();
   await waitFor(() => expect(hasCachedFiles(phone, label)).toBe(true));
 
   await phone.fakeApi.api.requestRefund(label.id);
@@ -104,14 +104,14 @@ test('a refund requested on another device evicts the cached PDFs', async () => 
 test('reprinting an uncached label without a connection explains why it fails', async () => {
   const { phone, label } = await createPhoneWithLabel({ status: 'delivered' });
   phone.fakeApi.failCall('getLabelPdf', new AppError('unreachable'));
-  phone.launch(`labels/${label.id}`);
+  phone.launchApp(`labels/${label.id}`);
   await pressButton('Reprint');
   expect(await screen.findByText(/isn’t saved on this device/)).toBeOnTheScreen();
 });
 
 test('camera permission is requested only when the scanner opens', async () => {
   setCameraPermission(null);
-  (await createPhone()).launch('labels');
+  (await createPhone()).launchApp('labels');
   await screen.findByText('No labels yet');
   expect(useCameraPermissions).not.toHaveBeenCalled();
   await pressButton('Scan a barcode');
@@ -120,14 +120,14 @@ test('camera permission is requested only when the scanner opens', async () => {
 
 test('a permanently denied camera offers the system settings', async () => {
   setCameraPermission({ granted: false, canAskAgain: false });
-  (await createPhone()).launch('scan');
+  (await createPhone()).launchApp('scan');
   expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
 });
 
 test('a scan fills the search box without the routing prefix', async () => {
   setCameraPermission({ granted: true });
   const { phone, label } = await createPhoneWithLabel();
-  phone.launch('scan');
+  phone.launchApp('scan');
   const raw = `]C142002108\u001d${label.tracking_number}`;
   fireEvent(await screen.findByTestId('camera'), 'barcodeScanned', { data: '', raw });
   expect(await screen.findByDisplayValue(label.tracking_number)).toBeOnTheScreen();

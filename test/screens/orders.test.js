@@ -8,14 +8,14 @@ async function launchWithOrders(path = 'orders') {
   const phone = await createPhone();
   await connectStoreThrough(phone.fakeApi.api);
   await phone.fakeApi.api.syncOrders();
-  phone.launch(path);
+  phone.launchApp(path);
   return phone;
 }
 
 test('pulling the list down syncs the store', async () => {
   const phone = await createPhone();
   await connectStoreThrough(phone.fakeApi.api);
-  phone.launch('orders');
+  phone.launchApp('orders');
   await screen.findByText('Nothing to ship');
 
   await act(async () => screen.getByTestId('order-list').props.refreshControl.props.onRefresh());
@@ -59,6 +59,6 @@ test('a store can be disconnected', async () => {
 test('Orders says so when the server has no eBay settings', async () => {
   const phone = await createPhone();
   phone.fakeApi.api.listStores = async () => ({ stores: [], ebay_configured: false });
-  phone.launch('orders');
+  phone.launchApp('orders');
   expect(await screen.findByText('eBay isn’t set up')).toBeOnTheScreen();
 });

@@ -12,7 +12,7 @@ async function openPlans({ overview, billing } = {}) {
     services: { billing: { ...createFakeBilling(), ...billing } },
   });
   phone.fakeApi.getAccount().planOverrides = overview;
-  const app = phone.launch('plans');
+  const app = phone.launchApp('plans');
   await screen.findByText('Compare plans');
   return { ...phone, app };
 }
@@ -136,14 +136,14 @@ test('Restore shows the refusal of a purchase owned by another account', async (
 });
 
 test('a purchase that never reached the server is sent at the next launch', async () => {
-  const { fakeApi, app, launch } = await openPlans();
+  const { fakeApi, app, launchApp } = await openPlans();
   fakeApi.failCall('sendReceipt', new AppError('unreachable'));
   await pressControl(/^Subscribe/);
   await expectText(/^Your purchase went through/);
   app.unmount();
 
   fakeApi.restoreCall('sendReceipt');
-  launch('plans');
+  launchApp('plans');
   await expectText('You’re on Plus');
 });
 

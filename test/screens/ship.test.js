@@ -4,7 +4,7 @@ import { AppError } from '../../services/errors';
 import { buyLabelThrough, NEW_CARD } from '../support/apiDriver';
 import { createPhone } from './support/renderApp';
 
-async function press(name) {
+async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
@@ -16,8 +16,8 @@ async function openAddressStep(options) {
   const phone = await createPhone(options);
   await phone.services.api.setReturnAddress(SENDER);
   await phone.services.api.createRecipient(AUSTIN_RECIPIENT);
-  const app = phone.launch();
-  await press('New label');
+  const app = phone.launchApp();
+  await pressButton('New label');
   return { ...phone, app };
 }
 
@@ -25,8 +25,8 @@ async function openCheckout(options) {
   const phone = await createPhone(options);
   await phone.services.api.setReturnAddress(SENDER);
   await buyLabelThrough(phone.fakeApi);
-  const app = phone.launch();
-  await press(/^Ship again/);
+  const app = phone.launchApp();
+  await pressButton(/^Ship again/);
   return { ...phone, app };
 }
 
@@ -34,7 +34,7 @@ async function payWithCard(number = NEW_CARD.number) {
   await typeText('Card number', number);
   await typeText('Expiration', '440');
   await typeText('Security code', NEW_CARD.cvc);
-  await press(/^Pay \$/);
+  await pressButton(/^Pay \$/);
 }
 
 describe('address suggestions', () => {
@@ -43,7 +43,7 @@ describe('address suggestions', () => {
     fakeApi.failCall('suggestAddresses', new AppError('unreachable'));
     setConnection('deviceOffline');
     await typeText('Full name', 'rey');
-    await press(/^Daniel Reyes.*Saved$/);
+    await pressButton(/^Daniel Reyes.*Saved$/);
     expect(screen.getByLabelText('Street address')).toHaveDisplayValue(AUSTIN_RECIPIENT.street1);
   });
 
@@ -84,7 +84,7 @@ describe('Paste address', () => {
     });
     services.api.parseAddress = async () => ({ address: {}, uncertain: [] });
     await typeText('Full name', 'Jo');
-    await press('Paste address');
+    await pressButton('Paste address');
     await screen.findByText(/couldn’t find an address/);
     expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Jo');
   });
@@ -94,7 +94,7 @@ describe('Paste address', () => {
       services: { readClipboard: async () => 'an address' },
     });
     services.api.parseAddress = async () => ({ address: BOSTON_RECIPIENT, uncertain: ['city'] });
-    await press('Paste address');
+    await pressButton('Paste address');
     await screen.findByText('Please check this');
     await typeText('City', 'Cambridge');
     expect(screen.queryByText('Please check this')).toBeNull();
@@ -127,27 +127,27 @@ describe('Checkout', () => {
 
   test('an app killed before the card was confirmed reopens on a canceled purchase', async () => {
     const confirmPayment = jest.fn(() => new Promise(() => {}));
-    const { app, launch, fakeApi } = await openCheckout({ services: { confirmPayment } });
+    const { app, launchApp, fakeApi } = await openCheckout({ services: { confirmPayment } });
     await payWithCard();
     await waitFor(() => expect(confirmPayment).toHaveBeenCalled());
     app.unmount();
 
-    launch();
+    launchApp();
     await screen.findByText('No label, no charge');
     expect(fakeApi.getAccount().purchases.at(-1).status).toBe('failed');
   });
 
   test('a slow quote shows a spinner and then a retry', async () => {
-    const { fakeApi, launch } = await createPhone();
+    const { fakeApi, launchApp } = await createPhone();
     await buyLabelThrough(fakeApi);
     const quote = fakeApi.delayCall('quoteShipment');
-    launch();
-    await press(/^Ship again/);
+    launchApp();
+    await pressButton(/^Ship again/);
     await screen.findByText('Getting USPS prices…');
 
     quote.reject(new AppError('timeout'));
     fakeApi.restoreCall('quoteShipment');
-    await press('Try again');
+    await pressButton('Try again');
     expect(await screen.findByRole('button', { name: 'Pay $8.00' })).toBeOnTheScreen();
   });
 });
@@ -159,11 +159,11 @@ describe('Ship again on an order’s label', () => {
     ['failed', ORDER_ID],
     ['delivered', null],
   ])('a %s label gives the order id %s', async (status, expectedOrderId) => {
-    const { fakeApi, launch } = await createPhone();
+    const { fakeApi, launchApp } = await createPhone();
     await buyLabelThrough(fakeApi, { order_id: ORDER_ID });
     fakeApi.getAccount().labels[0].status = status;
-    launch();
-    await press(/^Ship again/);
+    launchApp();
+    await pressButton(/^Ship again/);
     await screen.findByRole('button', { name: /^Pay \$/ });
     expect(fakeApi.getAccount().quotes.at(-1).shipment.order_id).toBe(expectedOrderId);
   });
@@ -171,17 +171,17 @@ describe('Ship again on an order’s label', () => {
 
 describe('the session', () => {
   test('a wrong password shows inline', async () => {
-    (await createPhone({ signedIn: false })).launch();
+    (await createPhone({ signedIn: false })).launchApp();
     await typeText('Email', 'robin@example.com');
     await typeText('Password', 'wrong');
-    await press('Sign in');
+    await pressButton('Sign in');
     expect(await screen.findByText('That email and password don’t match.')).toBeOnTheScreen();
   });
 
   test('a 401 returns to Sign in and forgets the token', async () => {
-    const { fakeApi, services, launch } = await createPhone();
+    const { fakeApi, services, launchApp } = await createPhone();
     fakeApi.expireSessions();
-    launch();
+    launchApp();
     await screen.findByRole('button', { name: 'Sign in' });
     expect(await services.sessionStorage.load()).toBeNull();
   });

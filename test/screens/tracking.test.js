@@ -17,7 +17,7 @@ async function openSettings({ permission, storedToken = null }) {
   const phone = await createPhone({ services: { push } });
   const { user } = phone.fakeApi.getAccount();
   user.push_token = storedToken;
-  phone.launch('account/notifications');
+  phone.launchApp('account/notifications');
   await findDeliveredSwitch();
   return { ...phone, push, user };
 }
@@ -51,7 +51,7 @@ test('a revoked permission removes the push token', async () => {
 test('Account offers the system settings when permission is denied', async () => {
   const push = createFakePush({ permission: 'denied' });
   const phone = await createPhone({ services: { push } });
-  phone.launch('account');
+  phone.launchApp('account');
   fireEvent.press(await screen.findByText('Open Settings'));
   expect(push.openSettings).toHaveBeenCalled();
 });
@@ -97,7 +97,7 @@ test('a notification that launched the app opens Label Detail', async () => {
   const phone = await createPhone();
   const label = await buyLabelThrough(phone.fakeApi);
   phone.services.push.launchNotification = { ...NOTIFICATION, path: `labels/${label.id}` };
-  phone.launch();
+  phone.launchApp();
   expect(await screen.findByText('Label created')).toBeOnTheScreen();
 });
 
@@ -106,7 +106,7 @@ describe('tracking timeline', () => {
     const phone = await createPhone();
     const { id } = await buyLabelThrough(phone.fakeApi);
     Object.assign(phone.fakeApi.getAccount().labels[0], fields);
-    phone.launch(`labels/${id}`);
+    phone.launchApp(`labels/${id}`);
   }
 
   test.each([

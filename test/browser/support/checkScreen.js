@@ -23,15 +23,17 @@ function listSmallTargets(page) {
 /** Text that runs past its own box or the screen's edge, outside rows that scroll sideways. */
 function listClippedText(page) {
   return page.locator('[dir=auto]').evaluateAll((elements) => {
-    const scrollsSideways = (element) =>
+    const hasHorizontalScroll = (element) =>
       element !== null &&
-      (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+      (getComputedStyle(element).overflowX === 'auto' ||
+        hasHorizontalScroll(element.parentElement));
     const isClipped = (element) =>
       element.scrollWidth > element.clientWidth + 1 ||
       element.getBoundingClientRect().right > document.body.clientWidth + 1;
     return elements
       .filter(
-        (element) => element.checkVisibility() && isClipped(element) && !scrollsSideways(element),
+        (element) =>
+          element.checkVisibility() && isClipped(element) && !hasHorizontalScroll(element),
       )
       .map((element) => element.textContent)
       .filter(Boolean);
@@ -48,7 +50,7 @@ async function saveScreenshots(page, name) {
   }
 }
 
-/** Checks the visible screen's accessibility and layout. SCREENSHOT_DIRECTORY also saves pictures. */
+/** Checks the visible screen's accessibility and layout. SCREENSHOT_DIRECTORY also saves screenshots. */
 export async function checkScreen(page, name) {
   if (process.env.SCREENSHOT_DIRECTORY) await saveScreenshots(page, name);
   const { violations } = await new AxeBuilder({ page })

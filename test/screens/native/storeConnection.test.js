@@ -58,7 +58,7 @@ async function openConsentPage() {
   const browser = Platform.OS === 'ios' ? createIosBrowser() : createAndroidBrowser();
   const phone = await createPhoneWithLinks();
   const claimStore = jest.spyOn(phone.fakeApi.api, 'claimStore');
-  phone.launch('orders');
+  phone.launchApp('orders');
   fireEvent.press(await screen.findByText('Connect eBay store'));
   await waitFor(() => expect(browser.open).toHaveBeenCalled());
   // The fake API's consent URL is its return link.
@@ -84,6 +84,6 @@ test('closing the browser lets the seller start again', async () => {
 test('a return link that launches the app connects the store', async () => {
   const phone = await createPhoneWithLinks();
   const { url } = await phone.fakeApi.api.beginStoreConnection();
-  phone.launch(url.replace('parcelwren://', ''));
+  phone.launchApp(url.replace('parcelwren://', ''));
   expect(await screen.findByText('Awaiting shipment · 2')).toBeOnTheScreen();
 });

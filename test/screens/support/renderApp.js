@@ -37,7 +37,7 @@ function createFakeSubscription(initialValue) {
 }
 
 /**
- * A phone with fake services, on which `launch()` renders the whole app. Launching again after
+ * A phone with fake services, on which `launchApp()` renders the whole app. Launching again after
  * `unmount()` is a restart: storage and the fake server keep their contents.
  *
  * @param {{signedIn?: boolean, services?: object}} [options] `services` overrides fakes.
@@ -71,7 +71,7 @@ export async function createPhone({ signedIn = true, services: overrides } = {})
     services,
     socket,
     /** @param {string} [path] The deep link that launches the app, such as "plans". */
-    launch(path = null) {
+    launchApp(path = null) {
       services.links.emit(path);
       return render(<AppShell services={services} />);
     },
