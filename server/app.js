@@ -67,7 +67,7 @@ export function createApp({ pool, gateways, clock, settings, logger, extraRoutes
       const serverClosed = context.live.close();
       await worker?.stop();
       await context.tasks.waitUntilIdle();
-      // Replies still being written get a moment; a connection that sent no request never ends.
+      // Unfinished replies get CONNECTION_DRAIN_MS; a connection that sent no request never ends.
       httpServer.closeIdleConnections();
       const timer = setTimeout(() => httpServer.closeAllConnections(), CONNECTION_DRAIN_MS);
       await serverClosed;

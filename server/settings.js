@@ -69,7 +69,7 @@ const OPTIONAL_GROUPS = [
   ['EBAY_CLIENT_ID', 'EBAY_CLIENT_SECRET', 'EBAY_RU_NAME', 'EBAY_VERIFICATION_TOKEN'],
 ];
 
-export class SettingsError extends Error {
+class SettingsError extends Error {
   name = 'SettingsError';
 
   constructor(problems) {

@@ -38,7 +38,7 @@ export const SAVED_PACKAGES = [
   },
 ];
 
-/** Each entry is a label: when it was bought, how far it has come, its tags and its shipment. */
+/** Each entry is a label: when it was bought, its tracking status, its tags and its shipment. */
 export const FREE_HISTORY = [
   { daysAgo: 41, status: 'delivered', tags: ['gift'], shipment: { to: NASHVILLE, weight_oz: 44 } },
   {

@@ -58,7 +58,7 @@ async function buyPastLabel(
   }
 }
 
-/** Lives through the test accounts' history on a clock set back, using the API as the app does. */
+/** Replays the test accounts' history through the API, with the clock set to each past date. */
 async function seedAccounts(stack, url) {
   setClock(stack.clock, addDays(new Date(), -HISTORY_DAYS));
   const freeClient = await createAccount(url, TEST_LOGINS.free);
@@ -69,15 +69,16 @@ async function seedAccounts(stack, url) {
   const controls = createApiClient({ url: `${stack.standIns.url}/control` });
   await subscribeToPlus(plusClient, controls, { days: 365, product_id: 'plus_yearly' });
 
-  const assignTo = (client) => (entry, index) => ({ ...entry, client, saveCard: index === 0 });
+  const assignClient = (history, client) =>
+    history.map((entry, index) => ({ ...entry, client, saveCard: index === 0 }));
   const entries = [
-    ...FREE_HISTORY.map(assignTo(freeClient)),
-    ...PLUS_HISTORY.map(assignTo(plusClient)),
+    ...assignClient(FREE_HISTORY, freeClient),
+    ...assignClient(PLUS_HISTORY, plusClient),
   ];
   for (const entry of sortBy(entries, ({ daysAgo }) => -daysAgo)) {
     await buyPastLabel(stack, entry);
   }
-  // Back in the present, the tracking sweep collects the scans.
+  // Advancing the clock to the real time runs the tracking sweep, which fetches the scans.
   await stack.advanceClock((Date.now() - stack.clock.now()) / 1000);
 }
 

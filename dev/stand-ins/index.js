@@ -60,7 +60,7 @@ function listSharedControls({ faults, getLedger, advanceClock }) {
 
 /** Starts every stand-in, and their controls, on one port. */
 export async function startStandIns(options) {
-  const { port, apiPort, publicHost, clock, advanceClock, state = {}, onStateChange } = options;
+  const { port, apiPort, publicHost, clock, advanceClock, state, onStateChange } = options;
   const url = `http://127.0.0.1:${port}`;
   const publicUrl = `http://${publicHost}:${port}`;
   const faults = createFaults();

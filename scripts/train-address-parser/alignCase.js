@@ -6,7 +6,7 @@ import {
 } from '../../server/features/addresses/parser/places.js';
 import { simplifyLayout } from '../../server/features/addresses/parser/layouts.js';
 import { normalizeText, toKey, toPlaceKey } from '../../server/features/addresses/parser/text.js';
-import { isLineStart, tokenize } from '../../server/features/addresses/parser/tokenize.js';
+import { isLineStart, tokenizeText } from '../../server/features/addresses/parser/tokenize.js';
 
 const ALIGNMENT_ORDER = [
   'street1',
@@ -92,14 +92,14 @@ function writeMarkup(text, tokens) {
 export function alignCase({ text: pastedText, expected, setName }) {
   if (!expected.city) return undefined;
   const text = simplifyLayout(normalizeText(pastedText));
-  const tokens = tokenize(text);
+  const tokens = tokenizeText(text);
   for (const field of ALIGNMENT_ORDER.filter((candidate) => expected[candidate])) {
     const fieldTokens = findFieldTokens(tokens, field, expected);
     if (fieldTokens.length === 0 && field !== 'country') return undefined;
     for (const token of fieldTokens) token.label = field;
   }
   if (setName !== 'paste') labelUnscoredTokens(tokens, expected);
-  // A word of a bare US address that belongs to no field is a labelling error, which the model would memorize.
+  // A word of a bare US address that belongs to no field is a labeling error, which the model would memorize.
   if (setName === 'us-public' && tokens.some(({ label }) => !label)) return undefined;
   return writeMarkup(text, tokens);
 }

@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-export const CASE_SETS = ['us-public', 'intl-public', 'paste'];
-export const FOLD_COUNT = 3;
+const CASE_SETS = ['us-public', 'intl-public', 'paste'];
+const FOLD_COUNT = 3;
 
 /** Reads every `{ text, expected }` case, with its set's name and a fold that depends only on its text. */
 export function readCases(casesDirectory) {

@@ -1,4 +1,4 @@
-// Training examples are text with labelled spans, written as «label:value».
+// Training examples are text with labeled spans, written as «label:value».
 import { annotateTokens } from '../../server/features/addresses/parser/annotateTokens.js';
 import { ADDRESS_LABELS, STATES } from '../../server/features/addresses/parser/states.js';
 import { normalizeText } from '../../server/features/addresses/parser/text.js';

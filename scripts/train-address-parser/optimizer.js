@@ -1,4 +1,4 @@
-// Maximizes the conditional likelihood of labelled examples with AdaGrad.
+// Maximizes the conditional likelihood of labeled examples with AdaGrad.
 import { extractFeatures } from '../../server/features/addresses/parser/features.js';
 import {
   buildLattice,

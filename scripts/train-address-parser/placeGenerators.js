@@ -2,7 +2,7 @@ import { getCountryCallingCode, isSupportedCountry } from 'libphonenumber-js';
 import groupBy from 'lodash/groupBy.js';
 import { listRegionNames, worldCities, zipCodes } from './datasets.js';
 import { sampleBoolean, sampleItem } from './random.js';
-import { inventWord } from './wordGenerators.js';
+import { synthesizeWord } from './wordGenerators.js';
 
 const CITY_ABBREVIATIONS = {
   North: ['N', 'N.', 'No.'],
@@ -61,7 +61,7 @@ function createDomesticGenerators() {
     sampleItem([
       sampleItem(citiesByCountry.US).name,
       expand('{anyCity}'),
-      inventWord(city, expand('{anyCity}')),
+      synthesizeWord(city, expand('{anyCity}')),
       expand('{unlistedCity}'),
     ]);
   return {
@@ -76,12 +76,12 @@ function createDomesticGenerators() {
 
 function createForeignGenerators(country) {
   const sampleCityName = () => sampleItem(citiesByCountry[country]).name;
-  const inventCityName = () => inventWord(sampleCityName(), sampleCityName());
+  const synthesizeCityName = () => synthesizeWord(sampleCityName(), sampleCityName());
   const [regionName, regionCode] = sampleItem(listRegionNames(country));
   return {
-    city: () => (sampleBoolean(0.85) ? sampleCityName() : inventCityName()),
+    city: () => (sampleBoolean(0.85) ? sampleCityName() : synthesizeCityName()),
     otherCity: sampleCityName,
-    inventedCity: inventCityName,
+    inventedCity: synthesizeCityName,
     province: () => sampleItem(citiesByCountry[country]).admin2,
     regionCode: () => regionCode,
     regionName: () => regionName,

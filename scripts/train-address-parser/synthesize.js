@@ -1,4 +1,4 @@
-// Generates labelled pastes: an address, public or synthetic, laid out inside one of the grammar's kinds of paste.
+// Generates labeled pastes: an address, public or synthetic, laid out inside one of the grammar's kinds of paste.
 import { ADDRESS_LABELS } from '../../server/features/addresses/parser/states.js';
 import { createExpander, hasRule } from './grammar.js';
 import { findMarkedSpans, transformText } from './markup.js';

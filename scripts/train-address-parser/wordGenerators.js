@@ -7,13 +7,13 @@ import { randomizer, sampleBoolean, sampleItem } from './random.js';
 
 const contentWords = englishWords.slice(400, 20_000).filter((word) => /^[a-z]{3,}$/.test(word));
 
-export const getFaker = memoize(
+const getFaker = memoize(
   (locale) =>
     new Faker({ locale: [allLocales[locale], allLocales.en, allLocales.base], randomizer }),
 );
 
 /** Joins halves of two words, so that the model also sees names that are not in its lexicon. */
-export function inventWord(first, second) {
+export function synthesizeWord(first, second) {
   return first.slice(0, Math.ceil(first.length / 2)) + second.slice(Math.floor(second.length / 2));
 }
 
@@ -21,7 +21,7 @@ function sampleName(sampleCommonName) {
   if (sampleBoolean(0.65)) return sampleCommonName();
   return sampleBoolean(0.55)
     ? sampleItem(humanNames)
-    : inventWord(sampleItem(humanNames), sampleItem(humanNames));
+    : synthesizeWord(sampleItem(humanNames), sampleItem(humanNames));
 }
 
 /** Samples two to nine words from a Zipf distribution, as a stand-in for arbitrary prose. */

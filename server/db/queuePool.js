@@ -7,7 +7,7 @@ const MAX_CONNECTIONS = 8;
 const RETRY_OPTIONS = { retries: Infinity, minTimeout: 250, maxTimeout: 2000 };
 
 /**
- * A pool that waits out a database outage. Given a refused connection, graphile-worker would leave
+ * A pool that retries during an outage. Given a refused connection, graphile-worker would leave
  * its running jobs locked for four hours and then stop.
  */
 class QueuePool extends pg.Pool {

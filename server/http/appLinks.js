@@ -12,7 +12,8 @@ export function resolveAppUrl(settings, request) {
  * Builds an https link that forwards to the app, for mail clients and card issuers, which do not
  * accept a custom scheme.
  *
- * @param {{appUrl: string, screen: 'email-link' | 'payment-return', token?: string}} link
+ * @param {{appUrl: string, screen: string, token?: string}} link `screen` is `email-link`,
+ *   `payment-return` or `labels/<id>`.
  */
 export function buildForwardingUrl(settings, { appUrl, screen, token }) {
   const appIndex = Math.max(settings.APP_URLS.indexOf(appUrl), 0);

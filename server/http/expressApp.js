@@ -58,7 +58,7 @@ function createWebBuildRouter(webDirectory) {
     .get(/^\/(?!v1\/)/, (request, response) => response.sendFile('index.html', { root }));
 }
 
-function keepRawBody(request, response, bytes) {
+function storeRawBody(request, response, bytes) {
   request.rawBody = bytes;
 }
 
@@ -72,7 +72,7 @@ export function createExpressApp(context, routes) {
   // Sessions are bearer tokens, never cookies, so no origin gains ambient authority.
   app.use(cors({ maxAge: PREFLIGHT_CACHE_SECONDS }));
   app.use(compression());
-  app.use(express.json({ limit: MAX_BODY_BYTES, verify: keepRawBody }));
+  app.use(express.json({ limit: MAX_BODY_BYTES, verify: storeRawBody }));
   app.use(createRouter(context, routes));
   if (settings.WEB_DIRECTORY) {
     app.use(createWebBuildRouter(settings.WEB_DIRECTORY));

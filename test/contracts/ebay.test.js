@@ -1,16 +1,17 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import { after, before, describe, test } from 'node:test';
-import express from 'express';
+import { before, describe, test } from 'node:test';
 import { createAdjustableClock } from '../../dev/clock.js';
 import { createEbayStandIn } from '../../dev/stand-ins/ebay/index.js';
 import { ORDER_KINDS } from '../../dev/stand-ins/ebay/sampleOrders.js';
 import { createFaults } from '../../dev/stand-ins/faults.js';
 import { createEbayGateway } from '../../server/gateways/ebay/index.js';
 import { loadOpenApi } from '../support/openApi.js';
+import { setUpRecordingServer } from '../support/recordingServer.js';
 import { readReferenceFile, REQUIRES_REFERENCE_DATA } from '../support/referenceData.js';
 
 const FULFILLMENTS_PATH = '/order/{orderId}/shipping_fulfillment';
+
+const { app, exchanges, url } = await setUpRecordingServer();
 
 // eBay's file requires no property and allows any, so a misspelled name would otherwise pass.
 function forbidUnknownProperties(document) {
@@ -21,25 +22,12 @@ function forbidUnknownProperties(document) {
 
 describe('the eBay gateway and stand-in', REQUIRES_REFERENCE_DATA, () => {
   const clock = createAdjustableClock();
-  let httpServer, openApi, gateway, accessToken, order, lastExchange;
-
-  function recordExchange(request, response, next) {
-    const sendJson = response.json.bind(response);
-    response.json = (body) => {
-      lastExchange = {
-        request,
-        status: response.statusCode,
-        body: JSON.parse(JSON.stringify(body)),
-      };
-      return sendJson(body);
-    };
-    next();
-  }
+  let openApi, gateway, accessToken, order;
 
   function assertLastExchangeConforms(method, path) {
-    const { request, status, body } = lastExchange;
+    const { request, response } = exchanges.at(-1);
     openApi.assertRequest({ method, path, query: request.query, body: request.body });
-    openApi.assertResponse({ method, path, status, body });
+    openApi.assertResponse({ method, path, ...response });
   }
 
   function uploadTracking() {
@@ -52,13 +40,10 @@ describe('the eBay gateway and stand-in', REQUIRES_REFERENCE_DATA, () => {
 
   before(async () => {
     openApi = loadOpenApi('ebay/sell_fulfillment_v1_oas3.json', forbidUnknownProperties);
-    const app = express();
-    httpServer = app.listen(0, '127.0.0.1');
-    await once(httpServer, 'listening');
-    const url = `http://127.0.0.1:${httpServer.address().port}`;
+
     const urls = { url, publicUrl: url, apiUrl: url, publicApiUrl: url };
     const standIn = createEbayStandIn({ ...urls, clock, faults: createFaults(), state: {} });
-    app.use(recordExchange, standIn.router);
+    app.use(standIn.router);
     gateway = createEbayGateway({ settings: standIn.environment, clock });
 
     const consent = await fetch(`${gateway.buildConsentUrl('state')}&consent=accept`, {
@@ -69,8 +54,6 @@ describe('the eBay gateway and stand-in', REQUIRES_REFERENCE_DATA, () => {
     ORDER_KINDS.forEach((kind) => standIn.addOrders({ kind }));
     [order] = (await gateway.fetchOrderPage(accessToken, { offset: 0 })).orders;
   });
-
-  after(() => httpServer?.close());
 
   test('the first sync conforms to getOrders', async () => {
     await gateway.fetchOrderPage(accessToken, { offset: 0 });

@@ -64,8 +64,10 @@ describe('Hyperswitch OpenAPI file', REQUIRES_REFERENCE_DATA, () => {
   });
 
   function assertLastExchange(path) {
-    const { method, url, query, requestBody, status, responseBody } = exchanges.at(-1);
-    assert.match(url, new RegExp(`^${path.replace(/\{\w+\}/, '[^/]+')}$`));
+    const { request, response } = exchanges.at(-1);
+    const { method, query, body: requestBody } = request;
+    const { status, body: responseBody } = response;
+    assert.match(request.path, new RegExp(`^${path.replace(/\{\w+\}/, '[^/]+')}$`));
     assert.equal(status, 200);
     const typedQuery = mapValues(query, (value) => JSON.parse(value));
     openApi.assertRequest({ method, path, query: typedQuery, body: requestBody });

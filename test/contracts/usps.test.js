@@ -26,7 +26,7 @@ const FILE_NAMES_BY_API = {
 
 /**
  * USPS's files combine `additionalProperties: false` with `allOf`, and use `oneOf` for overlapping
- * schemas, which no value can satisfy. Both are relaxed; `assertDeclared` restores the strictness.
+ * schemas, which no value can satisfy. Both are relaxed; `assertPropertiesDeclared` restores the strictness.
  */
 function relaxSchemas(node) {
   if (node === null || typeof node !== 'object') return;
@@ -47,7 +47,7 @@ const loadApi = memoize((apiName) => {
   return { ...api, document };
 });
 
-function assertDeclared(document, { schema }, body) {
+function assertPropertiesDeclared(document, { schema }, body) {
   assert.deepEqual(listUndeclaredProperties(document, [schema], body), []);
 }
 
@@ -64,9 +64,13 @@ function assertExchange({ request, response }) {
   assertResponse({ method, path, contentType, ...response });
 
   const { requestBody, responses } = document.paths[path][method];
-  if (body) assertDeclared(document, requestBody.content['application/json'], body);
+  if (body) assertPropertiesDeclared(document, requestBody.content['application/json'], body);
   if (response.status < 300) {
-    assertDeclared(document, responses[response.status].content[contentType], response.body);
+    assertPropertiesDeclared(
+      document,
+      responses[response.status].content[contentType],
+      response.body,
+    );
   }
 }
 

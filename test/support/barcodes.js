@@ -4,6 +4,7 @@ import { PDFiumLibrary } from '@hyzyla/pdfium';
 import once from 'lodash/once.js';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
+const PRINTER_DPI = 203;
 const POINTS_PER_INCH = 72;
 
 const loadPdfium = once(() => PDFiumLibrary.init());
@@ -26,13 +27,13 @@ export async function decodeImageBarcodes(image) {
   return results.map((result) => result.text);
 }
 
-/** Rasterizes every page at `dpi` and returns the text of its barcodes, in page order. */
-export async function decodePdfBarcodes(pdfBuffer, { dpi = 203 } = {}) {
+/** Rasterizes every page at PRINTER_DPI and returns the text of its barcodes, in page order. */
+export async function decodePdfBarcodes(pdfBuffer) {
   const document = await (await loadPdfium()).loadDocument(pdfBuffer);
   try {
     const texts = [];
     for (const page of document.pages()) {
-      const bitmap = await page.render({ scale: dpi / POINTS_PER_INCH, render: 'bitmap' });
+      const bitmap = await page.render({ scale: PRINTER_DPI / POINTS_PER_INCH, render: 'bitmap' });
       texts.push(...(await decodeImageBarcodes(bitmap)));
     }
     return texts;

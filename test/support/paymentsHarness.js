@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { after } from 'node:test';
-import express from 'express';
 import { createAdjustableClock } from '../../dev/clock.js';
 import { sendConfirmation } from '../../dev/purchaseFlow.js';
 import { createFaults } from '../../dev/stand-ins/faults.js';
 import { createPaymentsStandIn } from '../../dev/stand-ins/payments/index.js';
 import { createPaymentsGateway } from '../../server/gateways/payments/index.js';
+import { setUpRecordingServer } from './recordingServer.js';
 
 export const PAYMENT_CENTS = 840;
 
@@ -32,35 +30,9 @@ export function buildSavedCardConfirmation({ payment_token }) {
   };
 }
 
-function createRecorder(exchanges) {
-  return (request, response, next) => {
-    const sendJson = response.json.bind(response);
-    response.json = (responseBody) => {
-      const { query, body: requestBody } = request;
-      const method = request.method.toLowerCase();
-      exchanges.push({
-        method,
-        url: request.path,
-        query,
-        requestBody,
-        status: response.statusCode,
-        responseBody,
-      });
-      return sendJson(responseBody);
-    };
-    next();
-  };
-}
-
 /** Connects the real gateway to the stand-in, with no database, and records each exchange. */
 export async function setUpPaymentsHarness() {
-  const exchanges = [];
-  const app = express().use(createRecorder(exchanges));
-  const httpServer = app.listen(0, '127.0.0.1');
-  await once(httpServer, 'listening');
-  after(() => httpServer.close());
-
-  const url = `http://127.0.0.1:${httpServer.address().port}`;
+  const { app, exchanges, url } = await setUpRecordingServer();
   const clock = createAdjustableClock();
   const standIn = createPaymentsStandIn({
     clock,

@@ -8,10 +8,6 @@ import {
   quoteShipment,
 } from '../../dev/purchaseFlow.js';
 
-export const MINUTE_SECONDS = 60;
-export const HOUR_SECONDS = 3600;
-export const DAY_SECONDS = 86_400;
-
 /** Moves to the next morning at the sender's address, so that no test crosses its ship date's end. */
 export function advanceToNextMorning({ clock }) {
   const now = DateTime.fromJSDate(clock.now(), { zone: 'America/New_York' });

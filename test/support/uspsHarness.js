@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { after, afterEach } from 'node:test';
+import { afterEach } from 'node:test';
 import { shipmentSchema } from '@parcelwren/rules/shipment';
-import express from 'express';
 import { createAdjustableClock } from '../../dev/clock.js';
 import { buildShipment } from '../../dev/sampleShipments.js';
 import { createFaults } from '../../dev/stand-ins/faults.js';
@@ -10,25 +8,11 @@ import { createUspsStandIn } from '../../dev/stand-ins/usps/index.js';
 import { selectCarrierRates } from '../../server/features/shipments/rates.js';
 import { resolveShipDate } from '../../server/features/shipments/shipDates.js';
 import { createUspsGateway } from '../../server/gateways/usps/index.js';
+import { setUpRecordingServer } from './recordingServer.js';
 
 // Far from midnight in every sender's time zone, so that no ship date expires during a test.
 const START_TIME_MS = Date.parse('2027-01-12T17:10:00Z');
 const USER = { id: '0b8f6c1e-52d4-4a7b-9c3e-7f1a2d5e8b90', email: 'robin@example.com' };
-
-function createExchangeRecorder(exchanges) {
-  return (request, response, next) => {
-    const { method, path, query, body, headers } = request;
-    const sendJson = response.json.bind(response);
-    response.json = (responseBody) => {
-      exchanges.push({
-        request: { method: method.toLowerCase(), path, query, body, headers },
-        response: { status: response.statusCode, body: JSON.parse(JSON.stringify(responseBody)) },
-      });
-      return sendJson(responseBody);
-    };
-    next();
-  };
-}
 
 /**
  * Runs the real USPS gateway against the stand-in for one node:test file, without a database.
@@ -37,19 +21,11 @@ function createExchangeRecorder(exchanges) {
 export async function setUpUsps() {
   const clock = createAdjustableClock({ offsetMs: START_TIME_MS - Date.now() });
   const faults = createFaults();
-  const exchanges = [];
-  const app = express().use(express.json(), createExchangeRecorder(exchanges));
-  const httpServer = app.listen(0, '127.0.0.1');
-  // An idle timeout can close a socket just as a slow test reuses it.
-  httpServer.keepAliveTimeout = 0;
-  await once(httpServer, 'listening');
-
-  const url = `http://127.0.0.1:${httpServer.address().port}`;
+  const { app, exchanges, url } = await setUpRecordingServer();
   const standIn = createUspsStandIn({ clock, faults, state: {}, url, apiUrl: url });
   app.post('/v1/webhooks/usps', (request, response) => response.json({}));
   app.use(standIn.router);
   afterEach(() => faults.clear());
-  after(() => httpServer.close().closeAllConnections());
 
   function createGateway(settingOverrides) {
     const settings = {

@@ -17,7 +17,7 @@ export function createRefunds({ state, payments }) {
     sumRefundedAmount,
     readRefund: (refundId) => requireRecord(refunds, refundId, 'Refund'),
 
-    /** @param {'succeeded' | 'failed'} status The processor's verdict. */
+    /** @param {'succeeded' | 'failed'} status The processor's result. */
     createRefund(body, status) {
       const input = parseBody(refundSchema, body);
       const payment = payments.getPayment(input.payment_id);

@@ -2,7 +2,7 @@ import { enqueueJob } from '../../db/jobs.js';
 import { runTransaction } from '../../db/queries.js';
 import { ApiError } from '../../http/errors.js';
 import { deleteUserAddresses } from '../addresses/addressQueries.js';
-import { cancelUnpaidPurchases, hasPurchaseInProgress } from '../purchases/accountClosure.js';
+import { cancelUnpaidPurchases, hasPurchaseInProgress } from '../purchases/accountDeletion.js';
 import { deleteLinksForEmail } from './linkQueries.js';
 import { deleteUserSessions } from './sessionQueries.js';
 import { anonymizeUser, deleteUser, lockUser } from './userQueries.js';

@@ -2,18 +2,18 @@ import { SIGN_IN_LINK_MINUTES } from '@parcelwren/rules/accounts';
 import { addMinutes } from '@parcelwren/rules/time';
 import { buildForwardingUrl } from '../../http/appLinks.js';
 import { insertLink } from './linkQueries.js';
-import { generateCode, generateToken, hashCode, hashToken } from './secrets.js';
+import { generateSignInCode, generateToken, hashSignInCode, hashToken } from './secrets.js';
 import { findUser } from './userQueries.js';
 
 const CONFIRMATION_LINK_MINUTES = 24 * 60;
 
 async function createLink({ pool, clock, settings }, { email, appUrl, lifetimeMinutes }) {
   const token = generateToken();
-  const code = generateCode();
+  const code = generateSignInCode();
   await insertLink(pool, {
     email,
     tokenHash: hashToken(token),
-    codeHash: hashCode(settings.SECRET_KEY, { email, code }),
+    codeHash: hashSignInCode(settings.SECRET_KEY, { email, code }),
     expiresAt: addMinutes(clock.now(), lifetimeMinutes),
   });
   return { code, url: buildForwardingUrl(settings, { appUrl, screen: 'email-link', token }) };

@@ -9,7 +9,7 @@ export async function insertLink(database, { email, tokenHash, codeHash, expires
 }
 
 /** Counts one attempt against every open link of `email`; returns the matching link's token hash. */
-export async function attemptCode(database, { email, codeHash, maxAttemptCount }) {
+export async function recordCodeAttempt(database, { email, codeHash, maxAttemptCount }) {
   const links = await queryRows(
     database,
     `update sign_in_links set code_attempt_count = code_attempt_count + 1

@@ -2,9 +2,9 @@ import { addMinutes } from '@parcelwren/rules/time';
 import { enqueueJob } from '../../db/jobs.js';
 import { runTransaction } from '../../db/queries.js';
 import { ValidationError } from '../../http/errors.js';
-import { attemptCode, consumeLink, deleteLinksForEmail } from './linkQueries.js';
+import { recordCodeAttempt, consumeLink, deleteLinksForEmail } from './linkQueries.js';
 import { presentUser } from './profile.js';
-import { hashCode, hashToken } from './secrets.js';
+import { hashSignInCode, hashToken } from './secrets.js';
 import { deleteUserSessions } from './sessionQueries.js';
 import { createSession } from './sessions.js';
 import {
@@ -18,7 +18,7 @@ import {
 const MAX_CODE_ATTEMPT_COUNT = 5;
 const PASSWORD_RESET_MINUTES = 60;
 
-/** Whoever registered this address may not own it, so everything that gave them access goes. */
+/** Whoever registered this address may not own it, so their credentials are revoked. */
 async function revokeUnconfirmedAccess(transaction, user) {
   await resetCredentials(transaction, user.id);
   await enqueueJob(transaction, 'deletePaymentCustomer', { customerId: user.payment_customer_id });
@@ -66,9 +66,9 @@ export async function signInWithLink(context, { token, callerId }) {
 
 export async function signInWithCode(context, { email, code, callerId }) {
   await context.rateLimiter.consume('codeAttempts', email);
-  const tokenHash = await attemptCode(context.pool, {
+  const tokenHash = await recordCodeAttempt(context.pool, {
     email,
-    codeHash: hashCode(context.settings.SECRET_KEY, { email, code }),
+    codeHash: hashSignInCode(context.settings.SECRET_KEY, { email, code }),
     maxAttemptCount: MAX_CODE_ATTEMPT_COUNT,
   });
   const session = tokenHash && (await redeemLink(context, { tokenHash, callerId }));

@@ -10,11 +10,11 @@ export function hashToken(token) {
   return computeSha256(token);
 }
 
-export function generateCode() {
+export function generateSignInCode() {
   return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
 }
 
 /** Keyed, because an unkeyed hash of six digits can be reversed by enumeration. */
-export function hashCode(secretKey, { email, code }) {
+export function hashSignInCode(secretKey, { email, code }) {
   return createHmac('sha256', secretKey).update(`sign-in-code:${email}:${code}`).digest();
 }

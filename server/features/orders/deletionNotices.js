@@ -1,6 +1,6 @@
 import { ApiError } from '../../http/errors.js';
 import { requireEbay } from './connections.js';
-import { eraseAccount } from './erasure.js';
+import { eraseMarketplaceAccount } from './erasure.js';
 
 export const NOTICE_PATH = '/v1/webhooks/ebay';
 const PUBLIC_KEY_CACHE_MINUTES = 60;
@@ -35,5 +35,5 @@ export async function receiveDeletionNotice(
     throw new ApiError(412, 'invalid_signature', 'The signature is not valid.');
   }
   const account = ebay.parseDeletionNotice(body);
-  if (account) await eraseAccount(context, account);
+  if (account) await eraseMarketplaceAccount(context, account);
 }

@@ -14,7 +14,7 @@ import {
 } from './erasureQueries.js';
 
 /** Erases a deleted eBay account as a seller at once, and as a buyer in one job per order. */
-export async function eraseAccount({ pool, live }, { userId, username }) {
+export async function eraseMarketplaceAccount({ pool, live }, { userId, username }) {
   const connections = await runTransaction(pool, async (transaction) => {
     // For some developers eBay puts the immutable id where an order has the buyer's username.
     for (const order of await listBuyerOrders(transaction, [userId, username].filter(Boolean))) {

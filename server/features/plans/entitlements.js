@@ -70,7 +70,7 @@ export function derivePlan(subscriptions) {
 }
 
 /** @returns {string | null} One of STATES_BY_PRIORITY; null when replaced or abandoned unpaid. */
-function getState(subscription, now) {
+function deriveSubscriptionState(subscription, now) {
   if (subscription.is_replaced) return null;
   const latestPeriod = getLatestPeriod(subscription);
   if (!latestPeriod) return subscription.renewal?.status === 'pending' ? 'pending' : null;
@@ -88,7 +88,7 @@ function getState(subscription, now) {
 /** Converts a Subscription to the API's `subscription`. */
 function presentSubscription(subscription, now) {
   return {
-    state: getState(subscription, now),
+    state: deriveSubscriptionState(subscription, now),
     store: subscription.store,
     product_id: getLatestPeriod(subscription)?.product_id ?? null,
     expires_at: computeExpiry(subscription),

@@ -25,7 +25,7 @@ async function mergeSnapshot(transaction, snapshot) {
 }
 
 /** Without this, two accounts could share one payment through the old and the new token. */
-async function retireReplacedSubscription(transaction, { store, isTest, replacedExternalId }) {
+async function markSubscriptionReplaced(transaction, { store, isTest, replacedExternalId }) {
   if (!replacedExternalId) return null;
   return upsertSubscription(transaction, {
     store,
@@ -62,7 +62,7 @@ export async function recordSnapshot({ pool, clock, live }, snapshot, claimantId
   const result = await runTransaction(pool, async (transaction) => {
     const subscription = await mergeSnapshot(transaction, snapshot);
     const subscriptionId = subscription.id;
-    const replaced = await retireReplacedSubscription(transaction, snapshot);
+    const replaced = await markSubscriptionReplaced(transaction, snapshot);
     const buyer = await findBuyer(transaction, subscription);
     const ownerId = buyer?.id ?? subscription.user_id ?? replaced?.user_id ?? claimantId;
     await setOwner(transaction, { subscriptionId, userId: ownerId });

@@ -2,7 +2,7 @@ import { deletePaymentCustomer } from './paymentMethods.js';
 import { advanceDueRefunds } from './refundRoutine.js';
 import { purchaseRoutes } from './routes.js';
 import { advanceDuePurchases, advancePurchase } from './routine.js';
-import { cancelStrayLabels } from './strayLabels.js';
+import { cancelOrphanedLabels } from './orphanedLabels.js';
 
 export const purchasesFeature = {
   routes: purchaseRoutes,
@@ -13,7 +13,7 @@ export const purchasesFeature = {
   sweeps: {
     advanceDuePurchases,
     // The worker passes a payload, which these two would read as their optional purchaseId.
-    cancelStrayLabels: (context) => cancelStrayLabels(context),
+    cancelOrphanedLabels: (context) => cancelOrphanedLabels(context),
     advanceDueRefunds: (context) => advanceDueRefunds(context),
   },
 };

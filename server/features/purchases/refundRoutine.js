@@ -28,7 +28,7 @@ const CHANGES_BY_CANCEL_OUTCOME = {
 
 /**
  * Applies a function of refunds.js. The label is locked first, as tracking does, so that a scan and
- * a payout cannot both win.
+ * a payout cannot both commit.
  *
  * @returns {Promise<{isChanged: boolean, userId?: string}>} `userId` while the label exists.
  */

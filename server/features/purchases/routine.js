@@ -15,7 +15,7 @@ import { advanceDueRefunds } from './refundRoutine.js';
 import { checkPayment, createPayment } from './steps/authorization.js';
 import { buyLabels } from './steps/buying.js';
 import { capturePayment, voidPayment } from './steps/settlement.js';
-import { cancelStrayLabels } from './strayLabels.js';
+import { cancelOrphanedLabels } from './orphanedLabels.js';
 
 // The lease is short, so that another server soon takes over from a killed one, and is renewed
 // for as long as a call takes.
@@ -135,7 +135,7 @@ export async function advancePurchase(context, purchaseId) {
   if (!claimedPurchase) return;
   const finishedPurchase = await runSteps(context, claimedPurchase);
   // The sweeps repeat both cleanups if this server stops here.
-  await cancelStrayLabels(context, purchaseId);
+  await cancelOrphanedLabels(context, purchaseId);
   if (finishedPurchase) await advanceDueRefunds(context, purchaseId);
 }
 

@@ -48,7 +48,7 @@ async function sendByMail({ gateways, settings, logger }, notification) {
   }
 }
 
-/** Tries each channel in turn and returns the name of the one that took the notification. */
+/** Tries each channel in turn and returns the name of the one that delivered it. */
 async function sendNotification(context, notification) {
   if (await sendBySocket(context, notification)) return 'socket';
   if (await sendByPush(context, notification)) return 'push';

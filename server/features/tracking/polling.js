@@ -5,7 +5,7 @@ import { claimDuePolls } from './pollQueries.js';
 import { lockQuotaUsage, recordTrackingCall, setCallRetryTime } from './quotaQueries.js';
 import { applyTrackingUpdates } from './updates.js';
 
-// A claimed batch is due again after this delay if its call fails or its server dies.
+// A claimed batch is due again after this delay if its call fails or its server crashes.
 const RETRY_DELAY_MINUTES = 10;
 
 /** Reserves one call and its batch. Returns null when nothing is due or the quota is used up. */

@@ -35,7 +35,7 @@ export function createUspsClient({ settings, clock }) {
   }
 
   async function fetchPaymentToken() {
-    return parsePaymentToken(await sendAuthorized(buildPaymentTokenCall(settings)));
+    return parsePaymentToken(await sendAuthorizedCall(buildPaymentTokenCall(settings)));
   }
 
   async function sendWithTokens({ needsPaymentToken, ...config }) {
@@ -47,7 +47,7 @@ export function createUspsClient({ settings, clock }) {
     return sendRequest({ ...config, headers });
   }
 
-  async function sendAuthorized(call) {
+  async function sendAuthorizedCall(call) {
     const response = await sendWithTokens(call);
     if (response.status !== 401) return readSuccessBody(response);
     // A 401 does not say which token USPS refused.
@@ -58,5 +58,5 @@ export function createUspsClient({ settings, clock }) {
 
   // Token calls run inside their caller's slot; a slot of their own could deadlock.
   const limitConcurrency = pLimit(MAX_CONCURRENT_CALLS);
-  return (call) => limitConcurrency(sendAuthorized, call);
+  return (call) => limitConcurrency(sendAuthorizedCall, call);
 }

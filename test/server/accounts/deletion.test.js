@@ -7,20 +7,13 @@ import {
   quoteShipment,
 } from '../../../dev/purchaseFlow.js';
 import { BOSTON_RECIPIENT } from '../../../dev/sampleShipments.js';
+import { DAY_SECONDS } from '../../support/durations.js';
 import { setUpServer } from '../../support/setUpServer.js';
+import { listTablesContaining } from '../../support/tableSearch.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
 const server = await setUpServer();
 const getLatestPayment = () => server.standIns.getLedger().payments.at(-1);
-
-async function listTablesContaining(text) {
-  const { rows } = await server.pool.query(
-    `select tablename from pg_tables where schemaname = 'public'
-     and query_to_xml(format('select * from %I.%I', schemaname, tablename), true, false, '')::text ilike $1`,
-    [`%${text}%`],
-  );
-  return rows.map((row) => row.tablename);
-}
 
 test('the email is free for a new, empty account at once', async () => {
   const client = await server.signUp();
@@ -33,10 +26,10 @@ test('the email is free for a new, empty account at once', async () => {
 test('no table keeps the email or a recipient’s name', async () => {
   const client = await server.signUp('zebulon@example.com');
   await buyLabel(client, { to: { ...BOSTON_RECIPIENT, name: 'Zebulon Pike' } });
-  assert.ok((await listTablesContaining('zebulon')).includes('addresses'));
+  assert.ok((await listTablesContaining(server.pool, 'zebulon')).includes('addresses'));
   await client.delete('/v1/account');
   await server.runJobs();
-  assert.deepEqual(await listTablesContaining('zebulon'), []);
+  assert.deepEqual(await listTablesContaining(server.pool, 'zebulon'), []);
 });
 
 test('a hold that never became a label is voided', async () => {
@@ -64,6 +57,6 @@ test('a requested refund is still paid', async () => {
   await client.post(`/v1/labels/${label.id}/refund`);
   await client.delete('/v1/account');
   await server.runJobs();
-  await server.advanceClock(15 * 86_400);
+  await server.advanceClock(15 * DAY_SECONDS);
   assert.equal(getLatestPayment().amount_refunded, label.cost_cents);
 });

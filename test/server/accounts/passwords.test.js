@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createApiClient } from '../../../dev/apiClient.js';
+import { DAY_SECONDS } from '../../support/durations.js';
 import { setUpServer } from '../../support/setUpServer.js';
 import { generateEmail, TEST_PASSWORD } from '../../support/testServer.js';
 
 const server = await setUpServer();
-const DAY_SECONDS = 86_400;
 
 function signIn(email, password = TEST_PASSWORD) {
   return server.anonymous.post('/v1/auth/sign-in', { email, password });

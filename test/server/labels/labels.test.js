@@ -3,10 +3,9 @@ import { test } from 'node:test';
 import { MAX_TAG_COUNT } from '@parcelwren/rules/tags';
 import { buyLabel } from '../../../dev/purchaseFlow.js';
 import { BOSTON_RECIPIENT } from '../../../dev/sampleShipments.js';
+import { DAY_SECONDS } from '../../support/durations.js';
 import { buyRefusedLabel, buyTaggedLabel, patchLabel } from '../../support/labels.js';
 import { setUpServer } from '../../support/setUpServer.js';
-
-const DAY_SECONDS = 86_400;
 
 const server = await setUpServer();
 

@@ -18,26 +18,11 @@ import {
   shipOrder,
 } from '../../support/orders.js';
 import { setUpServer } from '../../support/setUpServer.js';
+import { listTablesContaining } from '../../support/tableSearch.js';
 
 const server = await setUpServer();
 const { ebay, faults } = server.standIns;
 const NOTICE_PATH = '/v1/webhooks/ebay';
-
-/** Searches every table, so that a copy which another feature adds later fails these tests. */
-async function listTablesContaining(text) {
-  const { rows: tables } = await server.pool.query(
-    `select tablename from pg_tables where schemaname = 'public'`,
-  );
-  const tableNames = [];
-  for (const { tablename } of tables) {
-    const { rowCount } = await server.pool.query(
-      `select from ${tablename} entry where entry::text ilike $1`,
-      [`%${text}%`],
-    );
-    if (rowCount > 0) tableNames.push(tablename);
-  }
-  return tableNames;
-}
 
 /** An order whose buyer has `surname` in both name and street. */
 async function createOrderForBuyer(surname) {
@@ -97,7 +82,7 @@ test('a seller’s notice erases the store and its orders', async () => {
     store.username,
     ...orders.map((order) => order.external_order_id),
   ]) {
-    assert.deepEqual(await listTablesContaining(text), []);
+    assert.deepEqual(await listTablesContaining(server.pool, text), []);
   }
 });
 
@@ -112,7 +97,7 @@ test('a buyer’s notice erases every copy of the name and street, and a sync re
   });
   await deleteBuyer(order);
   await syncAwaitingOrders(client);
-  assert.deepEqual(await listTablesContaining('Quillfeather'), []);
+  assert.deepEqual(await listTablesContaining(server.pool, 'Quillfeather'), []);
 });
 
 test('an erased buyer’s label keeps its cost and loses its PDF', async () => {
@@ -140,5 +125,5 @@ test('erasure waits for a purchase in progress', async () => {
   await confirmPayment(payment);
   assert.equal((await completePurchase(client, purchase.id)).status, 'succeeded');
   await server.runJobs();
-  assert.deepEqual(await listTablesContaining('Marrowgate'), []);
+  assert.deepEqual(await listTablesContaining(server.pool, 'Marrowgate'), []);
 });

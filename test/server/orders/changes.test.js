@@ -8,6 +8,7 @@ import {
   buyRates,
 } from '../../../dev/purchaseFlow.js';
 import { syncAwaitingOrders } from '../../../dev/storeFlow.js';
+import { DAY_SECONDS } from '../../support/durations.js';
 import {
   addOrders,
   buildOrderShipment,
@@ -63,7 +64,7 @@ test('a hazardous listing in a new combination keeps its order out of a batch', 
 
 test('an order quoted yesterday gets today’s ship date', async () => {
   const { client, rateIds } = await quoteFirstOrder();
-  server.clock.advance(86_400);
+  server.clock.advance(DAY_SECONDS);
   const { rates } = (await createPurchase(client, rateIds)).body;
   const { labels } = await buyRates(client, [rates[0].id]);
   assert.equal(labels[0].shipment.ship_date, (await quoteShipment(client)).ship_dates[0]);

@@ -10,12 +10,12 @@ import {
 import { getShippingStep } from '../../../dev/stand-ins/ebay/sampleOrders.js';
 import { encryptJson } from '../../../server/features/orders/encryption.js';
 import { createEbayGateway } from '../../../server/gateways/ebay/index.js';
+import { MINUTE_SECONDS } from '../../support/durations.js';
 import { addOrders, createSeller, fetchOrder, fetchStores } from '../../support/orders.js';
 import { setUpServer } from '../../support/setUpServer.js';
 
 const server = await setUpServer();
 const { ebay, faults } = server.standIns;
-const MINUTE_SECONDS = 60;
 const SYNC_INTERVAL_SECONDS = 15 * MINUTE_SECONDS;
 
 const openUrl = (url) => fetch(url, { redirect: 'manual' });
@@ -120,10 +120,10 @@ describe('connecting a store', () => {
     assert.equal((await otherClient.get(`/v1/orders/${orders[0].id}`)).status, 404);
   });
 
-  test('without eBay settings the API says that eBay is not set up', async (t) => {
+  test('without eBay settings the API says that eBay is not set up', async (testContext) => {
     const { gateways } = server.context;
     const configuredGateway = gateways.ebay;
-    t.after(() => Object.assign(gateways, { ebay: configuredGateway }));
+    testContext.after(() => Object.assign(gateways, { ebay: configuredGateway }));
     gateways.ebay = createEbayGateway({ settings: {} });
     const client = await server.signUp();
     assert.equal((await client.get('/v1/stores')).body.ebay_configured, false);
@@ -151,7 +151,7 @@ describe('access tokens', () => {
     assert.equal((await addOrders(server, seller)).length, 1);
   });
 
-  test('a dead refresh token expires the connection until it is connected again', async () => {
+  test('a revoked refresh token expires the connection until it is connected again', async () => {
     const { client, store } = await createSeller(server);
     await server.controls.post('/ebay-expire');
     assert.equal((await client.post('/v1/orders/sync')).body.stores[0].status, 'expired');
@@ -269,7 +269,7 @@ describe('syncing orders', () => {
     assert.deepEqual(stores.map((store) => store.has_sync_failed).sort(), [false, true]);
   });
 
-  test('orders placed during an outage arrive with the next good sync', async () => {
+  test('orders placed during an outage arrive with the next successful sync', async () => {
     const { client } = await createSeller(server);
     ebay.addOrders({});
     faults.add({ service: 'ebay', operation: 'orders', mode: 'fail', times: 1 });

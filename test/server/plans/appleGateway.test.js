@@ -46,7 +46,7 @@ async function signNotification(overrides) {
   return signPayload({ signedDate, data }, chain);
 }
 
-function assertInvalid(verification, message) {
+function assertReceiptInvalid(verification, message) {
   return assert.rejects(verification, { code: 'invalid_receipt', message });
 }
 
@@ -62,7 +62,10 @@ test('a transaction replaced by an upgrade is void', async () => {
 
 test('the production gateway refuses a private root', async () => {
   const productionGateway = createStoreBillingGateway({ settings }).apple;
-  await assertInvalid(productionGateway.verifyReceipt(await signTransaction()), /pinned root/);
+  await assertReceiptInvalid(
+    productionGateway.verifyReceipt(await signTransaction()),
+    /pinned root/,
+  );
 });
 
 test('a store without settings has no gateway', () => {
@@ -73,24 +76,24 @@ test('a forged chain that ends in the trusted root is refused', async () => {
   const forged = createCertificateChain();
   const x5c = [forged.x5c[0], forged.x5c[1], chain.x5c[2]];
   const receipt = await signPayload(TRANSACTION, { ...forged, x5c });
-  await assertInvalid(apple.verifyReceipt(receipt), /intermediate is not issued/);
+  await assertReceiptInvalid(apple.verifyReceipt(receipt), /intermediate is not issued/);
 });
 
 test('a forged leaf under the trusted intermediate is refused', async () => {
   const forged = createCertificateChain();
   const x5c = [forged.x5c[0], chain.x5c[1], chain.x5c[2]];
   const receipt = await signPayload(TRANSACTION, { ...forged, x5c });
-  await assertInvalid(apple.verifyReceipt(receipt), /leaf is not issued/);
+  await assertReceiptInvalid(apple.verifyReceipt(receipt), /leaf is not issued/);
 });
 
 test('a signature by another key is refused', async () => {
   const receipt = await signPayload(TRANSACTION, { ...createCertificateChain(), x5c: chain.x5c });
-  await assertInvalid(apple.verifyReceipt(receipt), /signature/);
+  await assertReceiptInvalid(apple.verifyReceipt(receipt), /signature/);
 });
 
 test('a chain of two certificates is refused', async () => {
   const receipt = await signPayload(TRANSACTION, { ...chain, x5c: chain.x5c.slice(0, 2) });
-  await assertInvalid(apple.verifyReceipt(receipt), /expected 3/);
+  await assertReceiptInvalid(apple.verifyReceipt(receipt), /expected 3/);
 });
 
 for (const [defect, overrides, message] of [
@@ -114,7 +117,7 @@ for (const [defect, overrides, message] of [
   test(`${defect} is refused`, async () => {
     const defectiveChain = createCertificateChain(overrides);
     const receipt = await signPayload(TRANSACTION, defectiveChain);
-    await assertInvalid(createGateway(defectiveChain).verifyReceipt(receipt), message);
+    await assertReceiptInvalid(createGateway(defectiveChain).verifyReceipt(receipt), message);
   });
 }
 
@@ -125,7 +128,7 @@ for (const [origin, overrides, message] of [
   ['the Xcode environment', { environment: 'Xcode' }, /environment/],
 ]) {
   test(`a transaction of ${origin} is refused`, async () => {
-    await assertInvalid(apple.verifyReceipt(await signTransaction(overrides)), message);
+    await assertReceiptInvalid(apple.verifyReceipt(await signTransaction(overrides)), message);
   });
 }
 
@@ -133,13 +136,13 @@ test('any malformed x5c header is an invalid receipt', async () => {
   await assertProperty(
     fc.asyncProperty(fc.jsonValue(), async (x5c) => {
       const header = Buffer.from(JSON.stringify({ alg: 'ES256', x5c })).toString('base64url');
-      await assertInvalid(apple.verifyReceipt(`${header}.e30.AAAA`), /x5c/);
+      await assertReceiptInvalid(apple.verifyReceipt(`${header}.e30.AAAA`), /x5c/);
     }),
   );
 });
 
 test('a notification for another appAppleId is refused', async () => {
-  await assertInvalid(
+  await assertReceiptInvalid(
     apple.verifyNotification(await signNotification({ appAppleId: 7 })),
     /appAppleId/,
   );
@@ -148,13 +151,13 @@ test('a notification for another appAppleId is refused', async () => {
 test('a notification around a forged transaction is refused', async () => {
   const signedTransactionInfo = await signPayload(TRANSACTION, createCertificateChain());
   const notification = await signNotification({ signedTransactionInfo });
-  await assertInvalid(apple.verifyNotification(notification), /pinned root/);
+  await assertReceiptInvalid(apple.verifyNotification(notification), /pinned root/);
 });
 
 test('renewal info of another subscription is refused', async () => {
   const signedRenewalInfo = await signPayload({ originalTransactionId: '999', signedDate }, chain);
   const notification = await signNotification({ signedRenewalInfo });
-  await assertInvalid(apple.verifyNotification(notification), /originalTransactionId/);
+  await assertReceiptInvalid(apple.verifyNotification(notification), /originalTransactionId/);
 });
 
 test('a notification without a transaction is accepted and ignored', async () => {

@@ -6,26 +6,17 @@ import { signPayload } from '../../../dev/stand-ins/store-billing/appStore.js';
 import { getAccessExpiry } from '../../../dev/stand-ins/store-billing/subscriptions.js';
 import { applySubscriptionEvent, subscribeToPlus } from '../../../dev/subscriptionFlow.js';
 import { deleteUser } from '../../../server/features/accounts/userQueries.js';
+import { DAY_SECONDS } from '../../support/durations.js';
 import { assertProperty } from '../../support/properties.js';
 import { setUpServer } from '../../support/setUpServer.js';
+import { fetchPlanStatus, signUpSubscriber } from '../../support/subscriptions.js';
 
 const server = await setUpServer();
 const { controls } = server;
 const { appleChain, findSubscription } = server.standIns.storeBilling;
-const DAY_SECONDS = 86_400;
-
-async function createSubscriber(options) {
-  const client = await server.signUp();
-  return { ...client, purchase: await subscribeToPlus(client, controls, options) };
-}
 
 async function buyAtStore(client) {
   return (await controls.post('/subscriptions', { user_id: client.user.id, days: 30 })).body;
-}
-
-async function getStatus(client) {
-  const { plan, subscription } = (await client.get('/v1/plan')).body;
-  return { plan, state: subscription?.state };
 }
 
 /** Applies `event` at the store and returns the notification without sending it. */
@@ -83,11 +74,11 @@ for (const [events, expected] of [
   [['grace', 'refund_first_period'], { plan: 'free', state: 'refunded' }],
 ]) {
   test(`${events.join(' then ')} gives plan=${expected.plan}, state=${expected.state}`, async () => {
-    const client = await createSubscriber();
+    const client = await signUpSubscriber(server);
     for (const event of events) {
       await applySubscriptionEvent(client, controls, event);
     }
-    assert.deepEqual(await getStatus(client), expected);
+    assert.deepEqual(await fetchPlanStatus(client), expected);
   });
 }
 
@@ -95,29 +86,29 @@ test('a notification grants Plus when the app never reported the purchase', asyn
   const client = await server.signUp();
   await buyAtStore(client);
   await applySubscriptionEvent(client, controls, 'approve');
-  assert.equal((await getStatus(client)).plan, 'plus');
+  assert.equal((await fetchPlanStatus(client)).plan, 'plus');
 });
 
 test('a receipt saved before its refund grants nothing', async () => {
-  const client = await createSubscriber();
+  const client = await signUpSubscriber(server);
   await applySubscriptionEvent(client, controls, 'refund');
   assert.equal((await client.post('/v1/subscription', client.purchase)).body.user.plan, 'free');
 });
 
 test('a newer receipt supersedes a billing failure whose recovery notification was lost', async () => {
-  const client = await createSubscriber();
+  const client = await signUpSubscriber(server);
   await applySubscriptionEvent(client, controls, 'hold');
   const { signedPayload } = await withholdNotification(client, 'renew');
   const receipt = decodeJwt(signedPayload).data.signedTransactionInfo;
   await client.post('/v1/subscription', { store: 'apple', receipt });
-  assert.deepEqual(await getStatus(client), { plan: 'plus', state: 'active' });
+  assert.deepEqual(await fetchPlanStatus(client), { plan: 'plus', state: 'active' });
 });
 
 test('a receipt that names another user is refused', async () => {
   const [buyer, claimant] = [await server.signUp(), await server.signUp()];
   const { status, body } = await claimant.post('/v1/subscription', await buyAtStore(buyer));
   assert.deepEqual([status, body.error.code], [409, 'owned_by_another_account']);
-  assert.equal((await getStatus(claimant)).plan, 'free');
+  assert.equal((await fetchPlanStatus(claimant)).plan, 'free');
 });
 
 test('appAccountToken is compared without regard to case', async () => {
@@ -139,21 +130,21 @@ test('a receipt that names nobody goes to one of two concurrent claimants', asyn
 });
 
 test('a subscription moves to the user who paid for its latest period', async () => {
-  const [previousOwner, buyer] = [await createSubscriber(), await server.signUp()];
+  const [previousOwner, buyer] = [await signUpSubscriber(server), await server.signUp()];
   findSubscription(previousOwner.user.id).userId = buyer.user.id;
   await applySubscriptionEvent(buyer, controls, 'renew');
-  assert.equal((await getStatus(buyer)).plan, 'plus');
-  assert.equal((await getStatus(previousOwner)).plan, 'free');
+  assert.equal((await fetchPlanStatus(buyer)).plan, 'plus');
+  assert.equal((await fetchPlanStatus(previousOwner)).plan, 'free');
 });
 
 test('a new account restores the subscription of a deleted account', async () => {
-  const [deleted, client] = [await createSubscriber(), await server.signUp()];
+  const [deleted, client] = [await signUpSubscriber(server), await server.signUp()];
   await deleteUser(server.pool, deleted.user.id);
   assert.equal((await client.post('/v1/subscription', deleted.purchase)).body.user.plan, 'plus');
 });
 
 test('an active subscription is described in preference to an expired one', async () => {
-  const client = await createSubscriber();
+  const client = await signUpSubscriber(server);
   await applySubscriptionEvent(client, controls, 'lapse');
   await subscribeToPlus(client, controls, { product_id: 'plus_yearly', days: 365 });
   assert.equal((await client.get('/v1/plan')).body.subscription.product_id, 'plus_yearly');
@@ -205,7 +196,7 @@ test('every order of the same notifications, with repeats, gives the plan at the
 });
 
 test('Plus ends at its expiry when no notification arrives', async () => {
-  const client = await createSubscriber({ days: 1 });
+  const client = await signUpSubscriber(server, { days: 1 });
   server.clock.advance(DAY_SECONDS);
-  assert.deepEqual(await getStatus(client), { plan: 'free', state: 'expired' });
+  assert.deepEqual(await fetchPlanStatus(client), { plan: 'free', state: 'expired' });
 });

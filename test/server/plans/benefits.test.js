@@ -5,19 +5,18 @@ import sumBy from 'lodash/sumBy.js';
 import times from 'lodash/times.js';
 import { buyLabel, createPurchase, quoteShipment } from '../../../dev/purchaseFlow.js';
 import { applySubscriptionEvent, subscribeToPlus } from '../../../dev/subscriptionFlow.js';
+import { DAY_SECONDS } from '../../support/durations.js';
 import { setUpServer } from '../../support/setUpServer.js';
+import { signUpSubscriber } from '../../support/subscriptions.js';
 
 // Two or three sample labels use up this cap.
 const CAP_CENTS = 100;
-const DAY_SECONDS = 86_400;
 
 const server = await setUpServer({ environment: { PLUS_MONTHLY_CAP_CENTS: String(CAP_CENTS) } });
 const { controls } = server;
 
-async function createSubscriber(options) {
-  const client = await server.signUp();
-  await subscribeToPlus(client, controls, { days: 365, ...options });
-  return client;
+function signUpYearlySubscriber(options) {
+  return signUpSubscriber(server, { days: 365, ...options });
 }
 
 async function quoteCheapestRate(client) {
@@ -57,30 +56,30 @@ test('a free user pays the commercial price', async () => {
 });
 
 test('a subscriber’s label records a discount of 5% of base postage', async () => {
-  const { rate, cost_cents, discount_cents } = await buyLabel(await createSubscriber());
+  const { rate, cost_cents, discount_cents } = await buyLabel(await signUpYearlySubscriber());
   assert.equal(discount_cents, Math.floor(rate.base_cents / 20));
   assert.equal(cost_cents, rate.list_amount_cents - discount_cents);
 });
 
 test('a Sandbox purchase unlocks features', async () => {
-  const client = await createSubscriber({ environment: 'sandbox' });
+  const client = await signUpYearlySubscriber({ environment: 'sandbox' });
   assert.equal((await client.patch('/v1/account', { send_shipping_notice: true })).status, 200);
 });
 
 test('a Sandbox purchase never discounts postage', async () => {
-  const label = await buyLabel(await createSubscriber({ environment: 'sandbox' }));
+  const label = await buyLabel(await signUpYearlySubscriber({ environment: 'sandbox' }));
   assert.equal(label.discount_cents, 0);
 });
 
 test('a Sandbox purchase does not extend the discount of a lapsed subscription', async () => {
-  const client = await createSubscriber();
+  const client = await signUpYearlySubscriber();
   await applySubscriptionEvent(client, controls, 'lapse');
   await subscribeToPlus(client, controls, { environment: 'sandbox' });
   assert.equal((await quoteCheapestRate(client)).discount_cents, 0);
 });
 
 test('a lapse between quote and Pay returns the commercial price and charges nothing', async () => {
-  const client = await createSubscriber();
+  const client = await signUpYearlySubscriber();
   const rate = await quoteCheapestRate(client);
   await applySubscriptionEvent(client, controls, 'lapse');
   const paymentCount = server.standIns.getLedger().payments.length;
@@ -102,7 +101,7 @@ test('subscribing between quote and Pay returns the lower price', async () => {
 });
 
 test('concurrent purchases get only the discounts that fit in the monthly cap', async () => {
-  const client = await createSubscriber();
+  const client = await signUpYearlySubscriber();
   const rates = await quoteCheapestRates(client, 10);
   const responses = await Promise.all(rates.map((rate) => createPurchase(client, [rate.id])));
   const acceptedCount = responses.filter(({ status }) => status === 200).length;
@@ -110,7 +109,7 @@ test('concurrent purchases get only the discounts that fit in the monthly cap', 
 });
 
 test('a failed label gives its discount back to the cap', async () => {
-  const client = await createSubscriber();
+  const client = await signUpYearlySubscriber();
   server.standIns.faults.add({ service: 'usps', operation: 'label', mode: 'reject' });
   await buyLabel(client);
   assert.equal((await getOverview(client)).discount.used_cap_cents, 0);
@@ -127,7 +126,7 @@ test('a batch above the free size needs Plus', async () => {
 });
 
 test('after Plus ends, saved packages over the limit stay and only adding is refused', async () => {
-  const client = await createSubscriber();
+  const client = await signUpYearlySubscriber();
   const packageCount = PLANS.free.maxSavedPackages + 2;
   await Promise.all(times(packageCount, () => savePackage(client)));
   await applySubscriptionEvent(client, controls, 'lapse');
@@ -137,7 +136,7 @@ test('after Plus ends, saved packages over the limit stay and only adding is ref
 });
 
 test('a free user’s estimate equals what a subscriber saves on the same labels', async () => {
-  const [freeUser, subscriber] = [await server.signUp(), await createSubscriber()];
+  const [freeUser, subscriber] = [await server.signUp(), await signUpYearlySubscriber()];
   const discountedLabels = [];
   for (const shipment of [{ weight_oz: 8 }, { signature: 'standard' }]) {
     await buyLabel(freeUser, shipment);
@@ -157,14 +156,14 @@ test('the estimate stops at the monthly cap', async () => {
 });
 
 test('a label sent for a refund is not counted as a saving', async () => {
-  const client = await createSubscriber();
+  const client = await signUpYearlySubscriber();
   const label = await buyLabel(client);
   await client.post(`/v1/labels/${label.id}/refund`);
   assert.equal((await getOverview(client)).savings.total_cents, 0);
 });
 
 test('a refund returns the discounted price, even after Plus ends', async () => {
-  const client = await createSubscriber();
+  const client = await signUpYearlySubscriber();
   const label = await buyLabel(client);
   await applySubscriptionEvent(client, controls, 'lapse');
   await client.post(`/v1/labels/${label.id}/refund`);
@@ -174,7 +173,7 @@ test('a refund returns the discounted price, even after Plus ends', async () => 
 });
 
 test('a used-up cap is restored in the next calendar month', async () => {
-  const client = await createSubscriber();
+  const client = await signUpYearlySubscriber();
   await buyLabelAboveCap(client);
   assert.equal((await quoteCheapestRate(client)).discount_cents, 0);
   await advanceToNextMonth(client);
@@ -182,7 +181,7 @@ test('a used-up cap is restored in the next calendar month', async () => {
 });
 
 test('savings are listed by month, oldest first', async () => {
-  const client = await createSubscriber();
+  const client = await signUpYearlySubscriber();
   await buyLabelAboveCap(client);
   await advanceToNextMonth(client);
   const label = await buyLabel(client);

@@ -4,7 +4,7 @@ import { buyLabel } from '../../../dev/purchaseFlow.js';
 import { TEST_CARDS } from '../../../dev/testCards.js';
 import { queryRows } from '../../../server/db/queries.js';
 import { routes } from '../../../server/features/index.js';
-import { DAY_SECONDS } from '../../support/purchases.js';
+import { DAY_SECONDS } from '../../support/durations.js';
 import { createSample, getRouteName, sendSample } from '../../support/routeSamples/index.js';
 import { createSampleAccount } from '../../support/routeSamples/sampleAccount.js';
 import { setUpServer } from '../../support/setUpServer.js';
@@ -45,7 +45,7 @@ async function causeDatabaseError() {
   await server.pool.query('alter table addresses drop constraint refuse_all');
 }
 
-async function runFailingJourney() {
+async function sendFailingRequests() {
   await callRoute('POST /v1/addresses/check', () => failService('usps'));
   await callRoute('GET /v1/payment-methods', () => failService('payments'));
   await callRoute('POST /v1/stores/ebay/claim', () => failService('ebay'));
@@ -61,7 +61,7 @@ async function runFailingJourney() {
   server.standIns.faults.clear();
 }
 
-await runFailingJourney();
+await sendFailingRequests();
 for (const route of routes) {
   await callRoute(getRouteName(route));
 }

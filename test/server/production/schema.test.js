@@ -1,25 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { requireSuccess } from '../../../dev/apiClient.js';
-import { queryRow, queryRows } from '../../../server/db/queries.js';
+import { queryRows } from '../../../server/db/queries.js';
 import { createSampleAccount } from '../../support/routeSamples/sampleAccount.js';
 import { setUpServer } from '../../support/setUpServer.js';
+import { listTablesContaining } from '../../support/tableSearch.js';
 
 const server = await setUpServer();
-
-async function listTablesContaining(texts) {
-  const tables = await queryRows(
-    server.pool,
-    `select tablename as name from pg_tables where schemaname = 'public'`,
-  );
-  const matchingNames = [];
-  for (const { name } of tables) {
-    const sql = `select from ${name} where ${name}::text ilike any($1) limit 1`;
-    const patterns = texts.map((text) => `%${text}%`);
-    if (await queryRow(server.pool, sql, [patterns])) matchingNames.push(name);
-  }
-  return matchingNames;
-}
 
 // Without one, each cascaded deletion scans the whole referencing table.
 test('every foreign key has an index', async () => {
@@ -36,10 +23,10 @@ test('no table keeps the email or addresses of an erased account', async () => {
   const { client, label } = await createSampleAccount(server);
   const { from, to } = label.shipment;
   const personalTexts = [client.user.email, from.street1, to.street1, to.name];
-  assert.notDeepEqual(await listTablesContaining(personalTexts), []);
+  assert.notDeepEqual(await listTablesContaining(server.pool, ...personalTexts), []);
 
   requireSuccess(await client.delete('/v1/account'));
   await server.runJobs();
 
-  assert.deepEqual(await listTablesContaining(personalTexts), []);
+  assert.deepEqual(await listTablesContaining(server.pool, ...personalTexts), []);
 });

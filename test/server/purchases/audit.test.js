@@ -60,7 +60,7 @@ test('the audit catches an overcharge of one cent', () => {
   assert.deepEqual(findViolations({ payments }), { charges_without_label: 1 });
 });
 
-test('the audit catches a stray label that was never canceled', () => {
+test('the audit catches an orphaned label that was never canceled', () => {
   const labels = [CARRIER_LABEL, { ...CARRIER_LABEL, tracking_number: '9202' }];
   assert.deepEqual(findViolations({ labels }), { labels_without_charge: 1 });
 });

@@ -8,10 +8,9 @@ import {
 } from '../../../dev/purchaseFlow.js';
 import { T_SHIRT_CUSTOMS, TORONTO_RECIPIENT } from '../../../dev/sampleShipments.js';
 import { connectStore } from '../../../dev/storeFlow.js';
+import { DAY_SECONDS, MINUTE_SECONDS } from '../../support/durations.js';
 import {
   advanceToNextMorning,
-  DAY_SECONDS,
-  MINUTE_SECONDS,
   quoteRates,
   startCheckout,
   startPaidCheckout,
@@ -25,7 +24,7 @@ const idempotencyKey = 'first-tap';
 beforeEach(() => advanceToNextMorning(server));
 
 /** Pays for each rate at once, each with its own key, then taps Pay once more. */
-async function raceForRates(client, rates) {
+async function buyRatesConcurrently(client, rates) {
   await Promise.allSettled(rates.map((rate) => buyRates(client, [rate.id])));
   await Promise.allSettled([buyRates(client, [rates[0].id])]);
 }
@@ -140,7 +139,7 @@ test('two rates of one shipment paid at once make one charge', async () => {
   const client = await server.signUp();
   const { rates } = await quoteShipment(client);
   const earlierChargeCount = countCharges();
-  await raceForRates(client, rates.slice(0, 2));
+  await buyRatesConcurrently(client, rates.slice(0, 2));
   assert.equal(countCharges(), earlierChargeCount + 1);
 });
 
@@ -150,7 +149,7 @@ test('two shipments of one order paid at once make one charge', async () => {
   const first = await quoteShipment(client, { order_id: orders[0].id });
   const second = await quoteShipment(client, { order_id: orders[0].id });
   const earlierChargeCount = countCharges();
-  await raceForRates(client, [first.rates[0], second.rates[0]]);
+  await buyRatesConcurrently(client, [first.rates[0], second.rates[0]]);
   assert.equal(countCharges(), earlierChargeCount + 1);
 });
 
@@ -164,7 +163,7 @@ test('the database refuses a second live item for a shipment', async () => {
   await assert.rejects(insertion, { constraint: 'purchase_items_live_shipment_key' });
 });
 
-test('a day-old rate whose price has risen returns the new price and creates no payment', async (t) => {
+test('a day-old rate whose price has risen returns the new price and creates no payment', async (testContext) => {
   const client = await server.signUp();
   const [rate] = await quoteRates(client, 1);
   const { usps } = server.context.gateways;
@@ -173,7 +172,9 @@ test('a day-old rate whose price has risen returns the new price and creates no 
     ...oldRate,
     list_amount_cents: oldRate.list_amount_cents + 45,
   });
-  t.mock.method(usps, 'fetchRates', async (request) => (await fetchRates(request)).map(raisePrice));
+  testContext.mock.method(usps, 'fetchRates', async (request) =>
+    (await fetchRates(request)).map(raisePrice),
+  );
   server.clock.advance(DAY_SECONDS);
   const ledger = getLedger();
 
@@ -227,9 +228,9 @@ test('another user’s rate is a 404', async () => {
 
 test('another user’s purchase is a 404', async () => {
   const { purchase } = await startCheckout(server);
-  const stranger = await server.signUp();
+  const otherClient = await server.signUp();
   const path = `/v1/purchases/${purchase.id}`;
-  assert.equal((await stranger.get(path)).status, 404);
-  assert.equal((await stranger.post(`${path}/complete`)).status, 404);
-  assert.equal((await stranger.post(`${path}/cancel`)).status, 404);
+  assert.equal((await otherClient.get(path)).status, 404);
+  assert.equal((await otherClient.post(`${path}/complete`)).status, 404);
+  assert.equal((await otherClient.post(`${path}/cancel`)).status, 404);
 });

@@ -4,8 +4,10 @@ import sumBy from 'lodash/sumBy.js';
 import times from 'lodash/times.js';
 import { buyRates, createPurchase, quoteShipment } from '../../../dev/purchaseFlow.js';
 import { subscribeToPlus } from '../../../dev/subscriptionFlow.js';
-import { DAY_SECONDS, quoteRates, startCheckout } from '../../support/purchases.js';
+import { DAY_SECONDS } from '../../support/durations.js';
+import { quoteRates, startCheckout } from '../../support/purchases.js';
 import { setUpServer } from '../../support/setUpServer.js';
+import { signUpSubscriber } from '../../support/subscriptions.js';
 
 const MAX_CARD_ATTEMPTS = 3;
 // Each of these two limits admits one of its tests' labels but not two.
@@ -26,12 +28,6 @@ async function quoteHeavyRate(client) {
   ).rates;
   assert.equal(Math.floor(SPENDING_LIMIT_CENTS / rate.amount_cents), 1);
   return rate;
-}
-
-async function signUpSubscriber() {
-  const client = await server.signUp();
-  await subscribeToPlus(client, server.controls, { days: 30 });
-  return client;
 }
 
 async function listConcurrentErrorCodes(client, rates) {
@@ -86,13 +82,13 @@ test('subscribing between the quote and Pay returns the lower price for confirma
 });
 
 test('concurrent purchases cannot pass the discount cap together', async () => {
-  const client = await signUpSubscriber();
+  const client = await signUpSubscriber(server);
   const rates = await quoteRates(client, 2);
   assert.deepEqual(await listConcurrentErrorCodes(client, rates), ['price_changed']);
 });
 
 test('a batch that passes the discount cap succeeds at the prices returned for it', async () => {
-  const client = await signUpSubscriber();
+  const client = await signUpSubscriber(server);
   const [firstRate, secondRate] = await quoteRates(client, 2);
   const { body } = await createPurchase(client, [firstRate.id, secondRate.id]);
   const replacement = body.rates.find((rate) => rate.service === secondRate.service);

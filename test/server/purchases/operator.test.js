@@ -4,13 +4,8 @@ import { beforeEach, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { buildOperatorReport, decideRefund } from '../../../server/features/purchases/operator.js';
-import {
-  advanceToNextMorning,
-  DAY_SECONDS,
-  HOUR_SECONDS,
-  MINUTE_SECONDS,
-  startPaidCheckout,
-} from '../../support/purchases.js';
+import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS } from '../../support/durations.js';
+import { advanceToNextMorning, startPaidCheckout } from '../../support/purchases.js';
 import { buyRefundableLabel } from '../../support/refunds.js';
 import { setUpServer } from '../../support/setUpServer.js';
 
@@ -33,17 +28,17 @@ async function findReportRow(title, { payment }) {
 
 /** USPS disputes a cancellation that arrives after the ship date. */
 async function openDispute() {
-  const sale = await buyRefundableLabel(server);
+  const checkout = await buyRefundableLabel(server);
   server.clock.advance(DAY_SECONDS);
-  await sale.requestRefund();
-  return { ...sale, refundId: (await findReportRow('Refunds', sale)).id };
+  await checkout.requestRefund();
+  return { ...checkout, refundId: (await findReportRow('Refunds', checkout)).id };
 }
 
 test('a disputed refund is not paid without the operator', async () => {
-  const sale = await openDispute();
+  const checkout = await openDispute();
   await server.advanceClock(30 * DAY_SECONDS);
-  assert.equal((await sale.readLabel()).refund.status, 'disputed');
-  assert.equal(sale.getRefundedCents(), 0);
+  assert.equal((await checkout.readLabel()).refund.status, 'disputed');
+  assert.equal(checkout.getRefundedCents(), 0);
 });
 
 test('`list` prints a disputed refund with its tracking number', async () => {
@@ -53,10 +48,10 @@ test('`list` prints a disputed refund with its tracking number', async () => {
 });
 
 test('`approve` lets the sweep pay a disputed refund', async () => {
-  const sale = await openDispute();
-  await runCommand('approve', sale.refundId);
+  const checkout = await openDispute();
+  await runCommand('approve', checkout.refundId);
   await server.advanceClock(0);
-  assert.equal(sale.getRefundedCents(), sale.label.cost_cents);
+  assert.equal(checkout.getRefundedCents(), checkout.label.cost_cents);
 });
 
 test('a denial returns the label to its owner', async () => {
@@ -75,17 +70,17 @@ test('a denied refund cannot be approved', async () => {
 });
 
 test('approving a bounced refund retries it at once', async () => {
-  const sale = await buyRefundableLabel(server);
+  const checkout = await buyRefundableLabel(server);
   faults.add({ service: 'payments', operation: 'refund', mode: 'reject', times: 1 });
-  await sale.requestRefund();
-  const { id: refundId, problem } = await findReportRow('Refunds', sale);
+  await checkout.requestRefund();
+  const { id: refundId, problem } = await findReportRow('Refunds', checkout);
   assert.equal(problem, 'bounced');
   await decideRefund(server.context, { refundId, decision: 'approve' });
   await server.advanceClock(0);
-  assert.equal(sale.getRefundedCents(), sale.label.cost_cents);
+  assert.equal(checkout.getRefundedCents(), checkout.label.cost_cents);
 });
 
-test('the report lists a stray label that USPS would not cancel outright', async () => {
+test('the report lists an orphaned label that USPS would not cancel outright', async () => {
   const checkout = await startPaidCheckout(server);
   faults.add({ service: 'usps', operation: 'label', mode: 'lose-reply' });
   await server.advanceClock(MINUTE_SECONDS);

@@ -11,17 +11,13 @@ import { jobs } from '../../../server/features/index.js';
 import {
   cancelUnpaidPurchases,
   hasPurchaseInProgress,
-} from '../../../server/features/purchases/accountClosure.js';
+} from '../../../server/features/purchases/accountDeletion.js';
+import { MINUTE_SECONDS } from '../../support/durations.js';
 import {
   APPLE_PAY_CONFIRMATION,
   buildSavedCardConfirmation,
 } from '../../support/paymentsHarness.js';
-import {
-  advanceToNextMorning,
-  MINUTE_SECONDS,
-  startCheckout,
-  startPaidCheckout,
-} from '../../support/purchases.js';
+import { advanceToNextMorning, startCheckout, startPaidCheckout } from '../../support/purchases.js';
 import { setUpServer } from '../../support/setUpServer.js';
 
 const server = await setUpServer();
@@ -54,13 +50,13 @@ async function signUpWithSavedCard() {
   return { client, card };
 }
 
-function overrideNextRead(t, fields) {
+function overrideNextRead(testContext, fields) {
   const { readPayment } = payments;
   const readChangedPayment = async (paymentId) => ({
     ...(await readPayment(paymentId)),
     ...fields,
   });
-  t.mock.method(payments, 'readPayment', readChangedPayment, { times: 1 });
+  testContext.mock.method(payments, 'readPayment', readChangedPayment, { times: 1 });
 }
 
 test('a declined card fails the purchase with no label listed or ordered', async () => {
@@ -146,9 +142,9 @@ test('a batch captured at confirmation is refunded the price of its refused labe
   assert.equal(checkout.getSwitchPayment().amount_refunded, failedLabel.cost_cents);
 });
 
-test('a payment that is still processing is read again', async (t) => {
+test('a payment that is still processing is read again', async (testContext) => {
   const checkout = await startPaidCheckout(server);
-  overrideNextRead(t, { status: 'processing', heldCents: 0 });
+  overrideNextRead(testContext, { status: 'processing', heldCents: 0 });
   assert.equal((await checkout.completePurchase()).status, 'succeeded');
 });
 
@@ -157,9 +153,9 @@ for (const [description, fields] of [
   ['in another currency', { currency: 'JPY' }],
   ['under review', { status: 'in_review' }],
 ]) {
-  test(`a hold ${description} is voided and buys nothing`, async (t) => {
+  test(`a hold ${description} is voided and buys nothing`, async (testContext) => {
     const checkout = await startPaidCheckout(server);
-    overrideNextRead(t, fields);
+    overrideNextRead(testContext, fields);
     await checkout.completePurchase();
     assert.equal(checkout.getSwitchPayment().status, 'cancelled');
     assert.deepEqual(checkout.listCarrierLabels(), []);
@@ -201,8 +197,8 @@ test('a saved card can be removed', async () => {
 
 test('another user’s card is a 404 and stays saved', async () => {
   const { client, card } = await signUpWithSavedCard();
-  const stranger = await server.signUp();
-  assert.equal((await stranger.delete(`/v1/payment-methods/${card.id}`)).status, 404);
+  const otherClient = await server.signUp();
+  assert.equal((await otherClient.delete(`/v1/payment-methods/${card.id}`)).status, 404);
   assert.equal((await listCards(client)).length, 1);
 });
 

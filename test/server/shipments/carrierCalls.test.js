@@ -49,8 +49,8 @@ test('a quote is priced again once its rates have expired', async () => {
   assert.equal(await countCalls('rates', () => postShipment(23)), 1);
 });
 
-test('a busy carrier is reported with the time to wait', async (context) => {
-  context.after(() => server.clock.advance(300));
+test('a busy carrier is reported with the time to wait', async (testContext) => {
+  testContext.after(() => server.clock.advance(300));
   faults.add({ service: 'usps', operation: 'rates', mode: 'busy', ms: 300_000 });
   const { status, headers, body } = await postShipment(24);
   assert.deepEqual(

@@ -2,15 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createCustomsSchema } from '@parcelwren/rules/customs';
 import { buyLabel, quoteShipment } from '../../../dev/purchaseFlow.js';
-import { T_SHIRT_CUSTOMS, TORONTO_RECIPIENT } from '../../../dev/sampleShipments.js';
+import { TORONTO_RECIPIENT } from '../../../dev/sampleShipments.js';
 import { CUSTOMS_CATALOG } from '../../../server/features/shipments/customsCatalog.js';
+import { DAY_SECONDS } from '../../support/durations.js';
 import { setUpServer } from '../../support/setUpServer.js';
+import { buildCustoms } from '../../support/uspsSamples.js';
 
 const server = await setUpServer();
-
-function buildCustoms(itemChanges) {
-  return { ...T_SHIRT_CUSTOMS, items: [{ ...T_SHIRT_CUSTOMS.items[0], ...itemChanges }] };
-}
 
 const shipItem = (client, description) =>
   buyLabel(client, { to: TORONTO_RECIPIENT, customs: buildCustoms({ description }) });
@@ -62,7 +60,7 @@ test('after 90 days, only shipments that were never bought are deleted', async (
   const client = await server.signUp();
   await quoteShipment(client);
   const label = await buyLabel(client);
-  await server.advanceClock(91 * 86_400);
+  await server.advanceClock(91 * DAY_SECONDS);
   const { rows } = await server.pool.query('select id from shipments where user_id = $1', [
     client.user.id,
   ]);

@@ -5,12 +5,11 @@ import { insertLabel, releaseLabel } from '../../../server/features/labels/label
 import { startTracking } from '../../../server/features/tracking/lifecycle.js';
 import { pollTracking } from '../../../server/features/tracking/polling.js';
 import { getNextPollTime } from '../../../server/features/tracking/pollSchedule.js';
+import { HOUR_SECONDS, MINUTE_SECONDS } from '../../support/durations.js';
 import { setUpServer } from '../../support/setUpServer.js';
 import { createTrackedLabel } from '../../support/tracking.js';
 
 const CALLS_PER_HOUR = 2;
-const MINUTE_SECONDS = 60;
-const HOUR_SECONDS = 3600;
 
 const server = await setUpServer({
   environment: { USPS_WEBHOOK_SECRET: '', USPS_TRACKING_CALLS_PER_HOUR: String(CALLS_PER_HOUR) },
@@ -97,7 +96,7 @@ test('a poll leaves an unscanned label ready', async () => {
   assert.equal((await fetchLabel()).status, 'ready');
 });
 
-test('fault 21: a label is still polled during its refund request', async () => {
+test('a label is still polled during its refund request', async () => {
   const { recordScan, requestRefund, fetchLabel } = await createTrackedLabel(server);
   await requestRefund();
   await recordScan('in_transit', WITHOUT_WEBHOOK);

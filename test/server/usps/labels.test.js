@@ -11,6 +11,7 @@ import times from 'lodash/times.js';
 import { PDFDocument } from 'pdf-lib';
 import { parseLabel } from '../../../server/gateways/usps/labelPurchase.js';
 import { decodeImageBarcodes, decodePdfBarcodes } from '../../support/barcodes.js';
+import { DAY_SECONDS } from '../../support/durations.js';
 import { assertProperty } from '../../support/properties.js';
 import { validShipmentArbitrary } from '../../support/shipmentArbitraries.js';
 import { setUpUsps } from '../../support/uspsHarness.js';
@@ -18,7 +19,6 @@ import { buildCustoms, TO_CANADA, TO_MILITARY } from '../../support/uspsSamples.
 
 const usps = await setUpUsps();
 const { clock, faults, standIn, gateway, preparePurchase, buyLabel } = usps;
-const DAY_SECONDS = 86_400;
 
 async function cancelLabel(target) {
   const { outcome } = await gateway.cancelLabel({ international: false, ...target });

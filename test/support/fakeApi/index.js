@@ -64,8 +64,10 @@ export function createFakeApi() {
     /** Holds the call `name`. Returns `{resolve, reject}` to let it proceed or fail. */
     delayCall(name) {
       const controls = {};
-      const gate = new Promise((resolve, reject) => Object.assign(controls, { resolve, reject }));
-      interceptors.set(name, () => gate);
+      const pendingRelease = new Promise((resolve, reject) =>
+        Object.assign(controls, { resolve, reject }),
+      );
+      interceptors.set(name, () => pendingRelease);
       return controls;
     },
 

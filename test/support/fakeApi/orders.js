@@ -1,5 +1,5 @@
 import { AUSTIN_RECIPIENT, BOSTON_RECIPIENT } from '../../../dev/sampleShipments.js';
-import { createApiError } from './errors.js';
+import { createApiError, findById } from './errors.js';
 
 const CLAIM_CODE = 'fake-claim-code';
 
@@ -81,10 +81,6 @@ export function createFakeOrderCalls({ getAccount }) {
       };
     },
 
-    getOrder(id) {
-      const order = getRecords().orders.find((candidate) => candidate.id === id);
-      if (!order) throw createApiError(404, 'not_found');
-      return { order };
-    },
+    getOrder: (id) => ({ order: findById(getRecords().orders, id) }),
   };
 }

@@ -2,7 +2,7 @@ import { getCaptionType } from './captions.js';
 import { hasEntry } from './lexicon.js';
 import { findRegionCode } from './places.js';
 import { toKey, toPlaceKey } from './text.js';
-import { isLineStart, tokenize } from './tokenize.js';
+import { isLineStart, tokenizeText } from './tokenize.js';
 import { getWordClass } from './wordClasses.js';
 
 const MAX_CAPTION_TOKEN_COUNT = 5;
@@ -165,7 +165,7 @@ function markLines(lines) {
 
 /** Tokenizes normalized text and adds the attributes that features are built from. */
 export function annotateTokens(text) {
-  const plainTokens = tokenize(text);
+  const plainTokens = tokenizeText(text);
   const casing = getCasing(plainTokens);
   const tokens = plainTokens.map((token) => describeToken(token, casing));
   const lines = groupByLine(tokens);

@@ -3,7 +3,7 @@ import { findPlaceMatches } from './placeMatches.js';
 import { hashString } from './text.js';
 import { isLineStart } from './tokenize.js';
 
-export const MAX_SPAN_LENGTH = 10;
+const MAX_SPAN_LENGTH = 10;
 export const FEATURE_ROW_COUNT = 262_139;
 
 const LAST_LINE_MATCH_TYPES = new Set(['cityOfZip', 'cityOfState', 'stateOfZip']);

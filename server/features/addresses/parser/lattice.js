@@ -26,7 +26,7 @@ function multiplyLogVector(matrix, logVector) {
   });
 }
 
-/** Sums the scores of all labellings of the tokens before each boundary, by the state that ends or starts there. */
+/** Sums the scores of all labelings of the tokens before each boundary, by the state that ends or starts there. */
 function runForwardPass({ spans, transitions }) {
   const matrix = STATES.map((_, to) => STATES.map((_, from) => Math.exp(transitions[from][to])));
   const ending = createTable(spans.length + 1, -Infinity);
@@ -47,7 +47,7 @@ function runForwardPass({ spans, transitions }) {
   return { ending, starting };
 }
 
-/** Sums the scores of all labellings of the tokens after each boundary, by the state that ends or starts there. */
+/** Sums the scores of all labelings of the tokens after each boundary, by the state that ends or starts there. */
 function runBackwardPass({ spans, transitions }) {
   const matrix = STATES.map((_, from) => STATES.map((_, to) => Math.exp(transitions[from][to])));
   const starting = createTable(spans.length, -Infinity);

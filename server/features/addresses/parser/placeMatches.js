@@ -44,8 +44,8 @@ function isStateBeforeItsZipCode(tokens, phrase) {
   );
 }
 
-/** Guesses the country before labelling, since the order of fields depends on it. Returns '' without evidence. */
-function guessCountry(tokens, phrases) {
+/** Infers the country before labeling, since the order of fields depends on it. Returns '' without evidence. */
+function inferCountry(tokens, phrases) {
   if (phrases.some((phrase) => isStateBeforeItsZipCode(tokens, phrase))) return 'US';
   // Codes such as "it" and "can" are also words, so they count only at the end of the text.
   const mention = phrases.findLast(
@@ -120,7 +120,7 @@ function listMatches(context, start) {
  */
 export function findPlaceMatches(tokens) {
   const phrasesByStart = tokens.map((_, start) => listPhrases(tokens, start));
-  const country = guessCountry(tokens, phrasesByStart.flat());
+  const country = inferCountry(tokens, phrasesByStart.flat());
   const context = { tokens, phrasesByStart, country };
   return { country, matchesByStart: tokens.map((_, start) => listMatches(context, start)) };
 }

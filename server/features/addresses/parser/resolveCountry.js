@@ -98,9 +98,9 @@ export function resolveCountry(fields) {
     return { country: 'US', isCertain: true };
   // Many Italian province codes are also US state codes, so ranking would favor the US.
   if (hasItalianFormat(fields)) return { country: 'IT', isCertain: !fields.country };
-  const [best, runnerUp] = rankCountries(fields);
+  const [best, secondBest] = rankCountries(fields);
   return {
     country: best.country,
-    isCertain: !fields.country && best.score - runnerUp.score >= MIN_CERTAIN_MARGIN,
+    isCertain: !fields.country && best.score - secondBest.score >= MIN_CERTAIN_MARGIN,
   };
 }

@@ -121,7 +121,7 @@ function listEmailSpans(tokens) {
   );
 }
 
-/** Chooses the labelled spans that make up each field. Returns undefined when they hold no address. */
+/** Chooses the labeled spans that make up each field. Returns undefined when they hold no address. */
 export function selectSpans(tokens, allSpans) {
   const spans = ensureDeliveryLine(selectAddress(tokens, allSpans));
   const anchor = findAnchor(spans);

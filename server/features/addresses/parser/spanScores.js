@@ -4,7 +4,7 @@ import { LABELS, STATES } from './states.js';
 // The weight table holds one row of label weights per feature, then the state transitions. A boundary feature uses
 // its row for the span that starts there, and the following row for the span that ends there.
 export const SPAN_END_ROW_OFFSET = 1;
-export const TRANSITION_OFFSET = (FEATURE_ROW_COUNT + SPAN_END_ROW_OFFSET) * LABELS.length;
+const TRANSITION_OFFSET = (FEATURE_ROW_COUNT + SPAN_END_ROW_OFFSET) * LABELS.length;
 export const WEIGHT_COUNT = TRANSITION_OFFSET + (STATES.length + 1) ** 2;
 
 /** Stored weights are 8-bit integers in units of this value. */
@@ -45,7 +45,7 @@ export function scoreSpans({ weights, scale }, { tokenRows, boundaryRows, spanRo
         prefixScores[label] += tokenScores[last][label];
         scores[label] = (scores[label] + prefixScores[label] + endScores[last + 1][label]) * scale;
       }
-      // Unlabelled text is one span per token, so that it has exactly one segmentation.
+      // Unlabeled text is one span per token, so that it has exactly one segmentation.
       if (lengthIndex > 0) scores[LABELS.indexOf('other')] = -Infinity;
       return scores;
     });

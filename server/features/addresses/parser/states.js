@@ -22,7 +22,7 @@ export const ADDRESS_LABELS = [
   'country',
 ];
 
-// A state is a label within a phase of the text. The phase carries context across unlabelled words, so the model can
+// A state is a label within a phase of the text. The phase carries context across unlabeled words, so the model can
 // tell a recipient from a sign-off ("Thanks, Joan") and rarely starts a second address.
 const LABELS_BY_PHASE = {
   opening: ['other', 'phone'],

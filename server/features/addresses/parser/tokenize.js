@@ -41,7 +41,7 @@ export function isLineStart(token) {
 }
 
 /** Splits normalized text into words. Punctuation is not a token: it becomes the `gap` of the word after it. */
-export function tokenize(text) {
+export function tokenizeText(text) {
   const tokens = [];
   for (const match of text.matchAll(TOKEN_PATTERN)) {
     const previous = tokens.at(-1);

@@ -5,7 +5,7 @@ const MIN_CERTAIN_PROBABILITY = 0.9;
 const MAX_CERTAIN_EMPTY_COUNT = 0.2;
 const MAX_CERTAIN_STREET_COUNT = 1.5;
 
-function isLabellingUncertain(spans, expectedCount = 0) {
+function isLabelingUncertain(spans, expectedCount = 0) {
   if (spans.length === 0) return expectedCount > MAX_CERTAIN_EMPTY_COUNT;
   return spans.some((span) => span.probability < MIN_CERTAIN_PROBABILITY);
 }
@@ -26,6 +26,6 @@ export function listUncertainFields({ address, spansByField, expectedCounts, isC
     phone: address.phone !== '' && !isPossiblePhoneNumber(address.phone, address.country),
   };
   return Object.keys(address).filter(
-    (field) => isSuspect[field] || isLabellingUncertain(spansByField[field], expectedCounts[field]),
+    (field) => isSuspect[field] || isLabelingUncertain(spansByField[field], expectedCounts[field]),
   );
 }

@@ -6,7 +6,7 @@ function capitalizeWord(word) {
   const upperCaseWord = word.toUpperCase();
   if (/^\d+(ST|ND|RD|TH)$/.test(upperCaseWord)) return word.toLowerCase();
   if (ACRONYMS.has(upperCaseWord) || /\d/.test(word)) return upperCaseWord;
-  // A source that wrote "DeKalb" knows better than these rules.
+  // Mixed case in the source, as in "DeKalb", takes precedence over these rules.
   if (/\p{Ll}\p{Lu}/u.test(word)) return word;
   return word
     .toLowerCase()

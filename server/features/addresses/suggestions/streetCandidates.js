@@ -46,7 +46,7 @@ export async function fetchCandidates(database, { query, area, proximity }, opti
   const scan = planScan(query, area, options);
   const { candidates, scanned_count } = await scanCandidates(database, filter, scan);
   if (scanned_count < scan.scanLimit) return candidates;
-  // The scan was cut short, perhaps before it reached the places that matter most.
+  // The scan reached `scanLimit`, so it may have missed rows in the local ZIP Codes.
   const postalCodes = listLocalPostalCodes({ terms: query.terms, area, proximity });
   return [...candidates, ...(await listLocalCandidates(database, filter, postalCodes))];
 }

@@ -45,7 +45,7 @@ function buildDistanceSql(origins, bindValue) {
       as origin(latitude, longitude, offset_km))`;
 }
 
-/** A JSON array of the best rows of `source`. Filters and nearness apply before the cap. */
+/** A JSON array of the best rows of `source`. Filtering and sorting precede the limit. */
 function buildCandidatesSql({ houseNumber, patterns, area, origins }, bindValue) {
   const termConditions = range(FILTERED_TERM_COUNT).map(
     (index) => `search_text like any(${bindValue(patterns.required[index] ?? ['%'], 'text[]')})`,

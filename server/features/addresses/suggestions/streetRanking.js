@@ -16,14 +16,14 @@ const UNKNOWN_NUMBER_COST = 4;
 // only on a street that matches the text better.
 const MAX_COST_ABOVE_BEST = 3.9;
 
-// Below TYPO_COST, so that nearness never lifts a typo over an exact match.
+// Below TYPO_COST, so that distance never ranks a typo above an exact match.
 const MAX_DISTANCE_COST = 2;
 const LOCAL_DISTANCE_KM = 10;
 const MAX_DISTANCE_KM = 10_000;
 
 /**
  * @typedef {object} StreetMatch
- * @property {object} street A row of `listCandidates`.
+ * @property {object} street A row of `fetchCandidates`.
  * @property {string} houseNumber
  * @property {string} unit
  * @property {number} cost How far the typed text is from this address, whatever its distance.

@@ -36,7 +36,7 @@ export async function createPayment(context, purchase) {
   }
 }
 
-/** States `awaiting_payment` and `authorizing`: trusts only the switch's account of the payment. */
+/** States `awaiting_payment` and `authorizing`: trusts only the switch's record of the payment. */
 export async function checkPayment(context, purchase) {
   const paymentRow = await findPayment(context.pool, purchase.id);
   const payment = await context.gateways.payments.readPayment(paymentRow.processor_ref);

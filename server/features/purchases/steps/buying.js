@@ -17,7 +17,7 @@ import {
   prepareItem,
   storeBoughtLabel,
 } from '../itemQueries.js';
-import { recordStrayLabel } from '../strayLabelQueries.js';
+import { recordOrphanedLabel } from '../orphanedLabelQueries.js';
 import { buildVoidingTransition } from './voiding.js';
 
 const CARRIER_DEADLINE_MINUTES = 10;
@@ -98,7 +98,7 @@ function failPendingItems({ pool, clock }, { purchaseId, itemId, failureCode }) 
 /** Needs no lease: a worker that has lost its lease must still record what it bought. */
 async function recordLabel({ pool, clock, logger }, item, label) {
   if (!(await storeBoughtLabel(pool, item.id, label))) {
-    await recordStrayLabel(pool, { itemId: item.id, label, now: clock.now() });
+    await recordOrphanedLabel(pool, { itemId: item.id, label, now: clock.now() });
   }
   const quotedCents = item.amount_cents + item.discount_cents;
   if (label.amountCents !== quotedCents) {

@@ -1,7 +1,7 @@
 import { failItems } from '../itemQueries.js';
 
 /**
- * The transition that gives a purchase up. Its items fail at once, which frees their shipments and
+ * The transition that aborts a purchase. Its items fail at once, which frees their shipments and
  * orders; the purchase itself stays pending until the switch confirms the void.
  *
  * @returns {import('../routine.js').Transition}

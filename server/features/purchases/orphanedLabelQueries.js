@@ -1,7 +1,7 @@
 import { queryRows } from '../../db/queries.js';
 
 /** Schedules the cancellation of a label that arrived after its item had failed. */
-export async function recordStrayLabel(database, { itemId, label, now }) {
+export async function recordOrphanedLabel(database, { itemId, label, now }) {
   await database.query(
     `update purchase_items set tracking_number = $2, carrier_amount_cents = $3, cancel_due_at = $4
      where id = $1 and state = 'failed'`,

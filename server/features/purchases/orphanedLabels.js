@@ -1,12 +1,12 @@
 import { addMinutes } from '@parcelwren/rules/time';
 import pMap from 'p-map';
-import { claimCancellations, recordCancellation } from './strayLabelQueries.js';
+import { claimCancellations, recordCancellation } from './orphanedLabelQueries.js';
 
 const RETRY_DELAY_MINUTES = 5;
 const RECHECK_DELAY_MINUTES = 15;
 const CONCURRENT_CANCELLATION_COUNT = 4;
 
-async function cancelStrayLabel({ pool, clock, gateways, logger }, item) {
+async function cancelOrphanedLabel({ pool, clock, gateways, logger }, item) {
   const reference = item.tracking_number
     ? { trackingNumber: item.tracking_number }
     : { idempotencyKey: item.carrier_key };
@@ -20,7 +20,7 @@ async function cancelStrayLabel({ pool, clock, gateways, logger }, item) {
     const recheckAt = needsRecheck ? addMinutes(clock.now(), RECHECK_DELAY_MINUTES) : null;
     await recordCancellation(pool, item, { outcome, recheckAt });
   } catch (error) {
-    logger.warn({ err: error, itemId: item.id }, 'stray label cancellation failed');
+    logger.warn({ err: error, itemId: item.id }, 'orphaned label cancellation failed');
   }
 }
 
@@ -30,11 +30,11 @@ async function cancelStrayLabel({ pool, clock, gateways, logger }, item) {
  *
  * @param {string} [purchaseId] Limits the work to one purchase.
  */
-export async function cancelStrayLabels(context, purchaseId) {
+export async function cancelOrphanedLabels(context, purchaseId) {
   const now = context.clock.now();
   const retryAt = addMinutes(now, RETRY_DELAY_MINUTES);
   const items = await claimCancellations(context.pool, { purchaseId, now, retryAt });
-  await pMap(items, (item) => cancelStrayLabel(context, item), {
+  await pMap(items, (item) => cancelOrphanedLabel(context, item), {
     concurrency: CONCURRENT_CANCELLATION_COUNT,
   });
 }
