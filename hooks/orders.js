@@ -58,12 +58,12 @@ export function useIsSyncing() {
   return useIsMutating({ mutationKey: SYNC_MUTATION_KEY }) > 0;
 }
 
-/** Returns a function that opens the label flow, prefilled from an order. */
+/** Returns a function that opens the label flow, prefilled from `order` and `parcel`. */
 export function useStartOrderLabel() {
   const { startLabel } = useStartLabel();
-  return (order) =>
+  return (order, parcel) =>
     startLabel({
-      ...order.remembered_package,
+      ...(parcel ?? order.remembered_package),
       hazmat_category: order.remembered_hazmat_category,
       to: order.buyer_address,
       order_id: order.id,

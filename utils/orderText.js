@@ -31,9 +31,10 @@ export function formatOrderItems(items) {
 }
 
 /** What the seller needs to know while making the order's label. */
-export function formatOrderSummary({ items, requested_service: service }) {
+export function formatOrderSummary({ items, requested_service: service, ships_via_hub }) {
   return joinDetails(
     formatOrderItems(items),
     service && i18n.t('orders:order.buyerChose', { service: formatService(service) }),
+    ships_via_hub && i18n.t('orders:order.hubSummary'),
   );
 }

@@ -39,12 +39,12 @@ function Panel({ icon, label, value, isWarning = false, onPress }) {
   );
 }
 
-function ProblemPanel({ row: { order, problem }, onEdit, onRetry }) {
+function ProblemPanel({ row: { order, problem, package: parcel }, onEdit, onRetry }) {
   const { t } = useTranslation('orders');
   const startOrderLabel = useStartOrderLabel();
   const shipSeparately = {
     value: t('batch.shipSeparately'),
-    onPress: () => startOrderLabel(order),
+    onPress: () => startOrderLabel(order, parcel),
   };
   const remediesByCode = {
     package: { value: t('batch.setPackage'), onPress: () => onEdit('package') },

@@ -1,4 +1,5 @@
 import { formatCents } from '@parcelwren/rules/money';
+import partition from 'lodash/partition';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -33,6 +34,11 @@ function ServiceSheet({ rows: [{ order, rates, rate }], ...sheetProps }) {
   );
 }
 
+/** Rows with a problem come first. A missing package does not count, so setting it moves no row. */
+function sortRows(rows) {
+  return partition(rows, ({ problem }) => problem && problem.code !== 'package').flat();
+}
+
 /** The batch's summary and rows, with the sheets that edit them. */
 export default function BatchRows({ rows, totalCents, onRetry }) {
   // `{field, rows, visible}`. It stays set once `visible` is false, so that the sheet can animate out.
@@ -48,7 +54,7 @@ export default function BatchRows({ rows, totalCents, onRetry }) {
   return (
     <>
       <FlatList
-        data={rows}
+        data={sortRows(rows)}
         keyExtractor={(row) => row.order.id}
         renderItem={({ item: row }) => (
           <BatchRow row={row} onEdit={(field) => openEditor(field, [row])} onRetry={onRetry} />

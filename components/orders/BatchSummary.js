@@ -9,7 +9,7 @@ export default function BatchSummary({ rows, totalCents, onEditPackage }) {
   const { t } = useTranslation('orders');
   const problemCount = rows.filter((row) => row.problem).length;
   const rowsNeedingPackage = rows.filter((row) => row.problem?.code === 'package');
-  const isPackageMissingFromAll = rowsNeedingPackage.length === rows.length;
+  const isPackageNextStep = problemCount === rows.length && rowsNeedingPackage.length > 0;
   const packageAction = rowsNeedingPackage.length > 0 && {
     label: t('batch.setMissingPackages', { count: rowsNeedingPackage.length }),
     onPress: () => onEditPackage(rowsNeedingPackage),
@@ -22,7 +22,7 @@ export default function BatchSummary({ rows, totalCents, onEditPackage }) {
         label={t('batch.ready', { readyCount: rows.length - problemCount, count: rows.length })}
         value={formatCents(totalCents)}
       />
-      {problemCount > 0 && !isPackageMissingFromAll && (
+      {problemCount > 0 && !isPackageNextStep && (
         <Notice
           tone="warning"
           message={t('batch.problems', { count: problemCount })}
@@ -32,7 +32,7 @@ export default function BatchSummary({ rows, totalCents, onEditPackage }) {
       {rows.length > 1 && (
         <Button
           compact
-          variant={isPackageMissingFromAll ? 'primary' : 'tinted'}
+          variant={isPackageNextStep ? 'primary' : 'tinted'}
           icon="package"
           label={t('batch.setPackageForAll')}
           onPress={() => onEditPackage(rows)}

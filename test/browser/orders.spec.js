@@ -8,6 +8,7 @@ import { addOrders, buildOrderShipment } from '../support/orders.js';
 import { checkScreen } from './support/checkScreen.js';
 import { expect, test } from './support/fixtures.js';
 import { watchPrinting } from './support/printing.js';
+import { continueTo, fillPackage } from './support/shipFlow.js';
 
 const MAX_TAP_COUNT = 5;
 
@@ -151,4 +152,29 @@ test('a refused row is tried again with the package that was set for all', async
   await payWithSavedCard(page);
   await getButton(page, 'Done').tap();
   await expect(getOrderCards(page)).toHaveCount(1);
+});
+
+test.describe('a batch with an international order', () => {
+  test.beforeEach(async ({ page, server, client, openApp }) => {
+    requireSuccess(await client.put('/v1/account/return-address', SENDER));
+    const { store } = await connectStore(client);
+    await addOrders(server, { client, store }, { count: 1, kind: 'international' });
+    await openApp('/orders');
+    await getButton(page, 'Ship all 3').tap();
+  });
+
+  test('lists that order first', async ({ page }) => {
+    await expect(page.getByRole('group').first()).toContainText('Needs a customs form.');
+  });
+
+  test('passes its package to Ship separately', async ({ page }) => {
+    await getButton(page, 'Set a package for all').tap();
+    await fillPackage(page, { pounds: 3 });
+    await getButton(page, 'Use this package').tap();
+    await expect(getButton(page, /^Check out 2 labels/)).toBeVisible();
+    await getButton(page, 'Ship separately').tap();
+    await continueTo(page, 'Package');
+
+    await expect(getTextbox(page, 'Pounds')).toHaveValue('3');
+  });
 });

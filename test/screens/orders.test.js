@@ -35,6 +35,16 @@ test('a deep link opens its order', async () => {
   expect(await screen.findByDisplayValue('Daniel Reyes')).toBeOnTheScreen();
 });
 
+test('the label flow warns against editing a hub address', async () => {
+  const phone = await createPhone();
+  await connectStoreThrough(phone.fakeApi.api);
+  await phone.fakeApi.api.syncOrders();
+  phone.fakeApi.getAccount().marketplace.orders[0].ships_via_hub = true;
+  phone.launchApp('orders');
+  fireEvent.press(await findButton(/Maya Okafor/));
+  expect(await screen.findByText(/keep the address as it is/)).toBeOnTheScreen();
+});
+
 test('syncing and batches are disabled offline', async () => {
   const phone = await launchWithOrders();
   await findButton('Ship all 2');
