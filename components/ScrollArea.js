@@ -1,5 +1,5 @@
 import { useCallback, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { CARD_COLUMN, SPACING } from '../constants/layout';
@@ -31,6 +31,7 @@ export default function ScrollArea({ footerHeight = 0, refreshControl, children 
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       refreshControl={refreshControl}
+      style={styles.scrollView}
       contentContainerStyle={styles.container}
     >
       <View ref={contentRef} collapsable={false} style={CARD_COLUMN}>
@@ -41,5 +42,7 @@ export default function ScrollArea({ footerHeight = 0, refreshControl, children 
 }
 
 const styles = StyleSheet.create({
+  // A browser scrolls to the focused field itself, and ignores `bottomOffset`.
+  scrollView: Platform.select({ web: { scrollPaddingBottom: FOCUSED_FIELD_MARGIN }, default: {} }),
   container: { flexGrow: 1 },
 });

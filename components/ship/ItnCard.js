@@ -9,10 +9,10 @@ export default function ItnCard({ form }) {
   const { t } = useTranslation('ship', { keyPrefix: 'customs' });
   return (
     <SectionCard icon="file-text" title={t('itnTitle')}>
+      <FormField form={form} name="itn" label={t('itn')} autoCapitalize="characters" />
       <AppText color="secondaryText">
         {t('itnMessage', { threshold: formatCents(ITN_THRESHOLD_CENTS) })}
       </AppText>
-      <FormField form={form} name="itn" label={t('itn')} autoCapitalize="characters" />
     </SectionCard>
   );
 }

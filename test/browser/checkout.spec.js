@@ -66,6 +66,13 @@ test('a declined card stays on Checkout, and the next card buys the only label',
   expect(await listLabelStatuses(client)).toEqual(['ready']);
 });
 
+test('Pay without a card scrolls to the first error', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 667 });
+  await getPayButton(page).click();
+
+  await expect(page.getByText('Enter the card number.')).toBeInViewport({ ratio: 1 });
+});
+
 test('a 3-D Secure challenge is completed in the browser', async ({ page, server }) => {
   await fillCard(page, TEST_CARDS.requiresChallenge.number);
   const popupOpened = page.waitForEvent('popup');
