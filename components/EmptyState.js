@@ -16,7 +16,7 @@ export default function EmptyState({ icon, tone, title, message, children }) {
           {message}
         </AppText>
       )}
-      {children}
+      {Boolean(children) && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
@@ -31,4 +31,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xxl,
   },
   message: { maxWidth: 320, marginBottom: SPACING.xs },
+  actions: { minWidth: 240, maxWidth: '100%', gap: SPACING.sm },
 });

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { describeError } from '../locales';
 import { useIsOnline } from '../stores/connection';
-import Button from './Button';
 import EmptyState from './EmptyState';
+import LoadErrorState from './LoadErrorState';
 import LoadingState from './LoadingState';
 
 /** Renders `children(data)` once a query has data, and its offline, error or loading state before. */
@@ -21,23 +20,6 @@ export default function QueryView({ query, loadingTitle, children }) {
       />
     );
   }
-  if (query.isError) {
-    return (
-      <EmptyState
-        icon="alert-circle"
-        tone="danger"
-        title={t('errors.title')}
-        message={describeError(query.error)}
-      >
-        <Button
-          compact
-          variant="tinted"
-          icon="refresh-cw"
-          label={t('retry')}
-          onPress={() => query.refetch()}
-        />
-      </EmptyState>
-    );
-  }
+  if (query.isError) return <LoadErrorState error={query.error} onRetry={query.refetch} />;
   return <LoadingState title={loadingTitle} />;
 }

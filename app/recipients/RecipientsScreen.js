@@ -31,5 +31,5 @@ export default function RecipientsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   content: { ...CARD_COLUMN, flex: 1 },
-  card: { flex: 1, gap: SPACING.sm, paddingBottom: 0 },
+  card: { flexShrink: 1, gap: SPACING.sm, paddingBottom: SPACING.sm },
 });

@@ -6,6 +6,7 @@ import { useTheme } from '../../contexts/theme';
 import { useIsOnline } from '../../stores/connection';
 import AppText from '../AppText';
 import ErrorNotice from '../ErrorNotice';
+import LoadErrorState from '../LoadErrorState';
 import LoadingState from '../LoadingState';
 import LabelCard from './LabelCard';
 import LookupSummary from './LookupSummary';
@@ -31,7 +32,15 @@ export default function LabelList({ results, emptyState }) {
     setIsRefreshing(false);
   }
 
-  const errorNotice = error && <ErrorNotice error={error} onRetry={results.retry} />;
+  function renderEmptyState() {
+    if (isLoading) return <LoadingState />;
+    if (error) return <LoadErrorState error={error} onRetry={results.retry} />;
+    return search.isBatch ? null : emptyState;
+  }
+
+  const hasLabels = labels.length > 0;
+  const errorNotice =
+    error && hasLabels ? <ErrorNotice error={error} onRetry={results.retry} /> : null;
   const headerError = isNextPageError ? null : errorNotice;
   const footerError = isNextPageError ? errorNotice : null;
   const hasHeader = !isLoading && (isLocal || search.isBatch || headerError !== null);
@@ -39,7 +48,7 @@ export default function LabelList({ results, emptyState }) {
     <View style={styles.header}>
       {headerError}
       {search.isBatch && <LookupSummary results={results} />}
-      {isLocal && labels.length > 0 && (
+      {isLocal && hasLabels && (
         <AppText variant="caption" color="secondaryText">
           {t('list.localResults')}
         </AppText>
@@ -64,8 +73,8 @@ export default function LabelList({ results, emptyState }) {
         />
       }
       ListHeaderComponent={hasHeader ? header : null}
-      ListEmptyComponent={isLoading || error || search.isBatch ? null : emptyState}
-      ListFooterComponent={isLoading ? <LoadingState /> : footerError}
+      ListEmptyComponent={renderEmptyState()}
+      ListFooterComponent={isLoading && hasLabels ? <LoadingState /> : footerError}
       onEndReached={results.fetchNextPage}
     />
   );

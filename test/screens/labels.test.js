@@ -46,6 +46,12 @@ test('reaching the end of the list loads the next page', async () => {
   await waitFor(() => expect(screen.getByTestId('server-labels').props.data).toHaveLength(26));
 });
 
+test('a label that does not exist offers no retry', async () => {
+  (await createPhone()).launchApp('labels/unknown');
+  await screen.findByText('Nothing here');
+  expect(screen.queryByRole('button', { name: 'Try again' })).not.toBeOnTheScreen();
+});
+
 test('typed tags are saved without pressing Add', async () => {
   const { phone, label } = await createPhoneWithLabel();
   phone.launchApp(`labels/${label.id}`);
