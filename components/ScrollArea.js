@@ -1,7 +1,6 @@
 import { useCallback, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
 import { CARD_COLUMN, SPACING } from '../constants/layout';
 import { ScrollAreaContext } from '../contexts/scrollArea';
 
@@ -12,16 +11,13 @@ const FOCUSED_FIELD_MARGIN = 56;
 export default function ScrollArea({ footerHeight = 0, refreshControl, children }) {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
-  const isMotionReduced = useReducedMotion();
 
-  const scrollToView = useCallback(
-    (view) => {
-      view?.measureLayout(contentRef.current, (left, top) => {
-        scrollViewRef.current?.scrollTo({ y: top - SPACING.sm, animated: !isMotionReduced });
-      });
-    },
-    [isMotionReduced],
-  );
+  // Not animated, because the next keystroke would cancel the animation.
+  const scrollToView = useCallback((view) => {
+    view?.measureLayout(contentRef.current, (left, top) => {
+      scrollViewRef.current?.scrollTo({ y: top - SPACING.sm, animated: false });
+    });
+  }, []);
 
   return (
     <KeyboardAwareScrollView
