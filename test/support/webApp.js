@@ -1,15 +1,22 @@
 import { execFileSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { findFreePort } from './ports.js';
 import { startTestServer } from './testServer.js';
 
+const MAX_METRO_WORKER_COUNT = 8;
 const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
 const WEB_BUILD_DIRECTORY = process.env.WEB_BUILD_DIRECTORY ?? `${ROOT_DIRECTORY}dev/dist/web`;
 
 /** Runs `expo export`. Without EXPO_PUBLIC_API_URL, a web build calls the server that serves it. */
 export function runExpoExport(args) {
-  execFileSync('npx', ['expo', 'export', ...args], {
+  // By default Metro leaves a core idle, which doubles the time on a two-core machine.
+  const workerArgs = [
+    '--max-workers',
+    String(Math.min(availableParallelism(), MAX_METRO_WORKER_COUNT)),
+  ];
+  execFileSync('npx', ['expo', 'export', ...workerArgs, ...args], {
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: '' },
     encoding: 'utf8',
