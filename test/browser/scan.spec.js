@@ -5,7 +5,7 @@ import { PNG } from 'pngjs';
 import { buyLabel } from '../../dev/purchaseFlow.js';
 import { AUSTIN_RECIPIENT } from '../../dev/sampleShipments.js';
 import { renderPreview } from '../../server/features/labels/rendering/index.js';
-import { CHROMIUM_LAUNCH_OPTIONS } from '../support/chromium.js';
+import { CHROMIUM_LAUNCH_OPTIONS } from '../../dev/chromium.js';
 import { expect, test } from './support/fixtures.js';
 
 const VIDEO_PATH = path.join(tmpdir(), `parcelwren-camera-${process.pid}.y4m`);

@@ -1,8 +1,8 @@
-// Renders assets/*.png from the wren mark: node scripts/renderIcons.js
+// Renders assets/*.png from the wren mark: node dev/renderIcons.js
 import { chromium } from '@playwright/test';
 import { LIGHT_COLORS } from '../constants/colors.js';
 import { WREN_MARK_PATH } from '../constants/wrenMark.js';
-import { CHROMIUM_LAUNCH_OPTIONS } from '../test/support/chromium.js';
+import { CHROMIUM_LAUNCH_OPTIONS } from './chromium.js';
 
 // `markScale` is the mark's share of the image. An absent `cornerRadius` means no background.
 const ICONS = [
